@@ -1,0 +1,8 @@
+import { View, type ViewProps } from 'react-native';
+import { cn } from './cn';
+
+export function Card({ className, ...props }: ViewProps) {
+  return (
+    <View className={cn('rounded-card border border-line bg-card p-4', className)} {...props} />
+  );
+}

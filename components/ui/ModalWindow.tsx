@@ -1,0 +1,46 @@
+import { use, useEffect, useRef, type PropsWithChildren } from 'react';
+import { Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SchemeContext } from '@/hooks/useColors';
+import { ThemeScope } from './ThemeScope';
+
+interface Props extends PropsWithChildren {
+  visible: boolean;
+  label: string;
+  /** Android's back button asks for this. */
+  onClose: () => void;
+  /** The window has gone. Before that, iOS shows no other window or picker. */
+  onClosed?: () => void;
+  fade?: boolean;
+}
+
+/** A see-through window over the whole app, in which the theme and gestures work. */
+export function ModalWindow({ visible, label, onClose, onClosed, fade, children }: Props) {
+  const scheme = use(SchemeContext);
+  const reducedMotion = useReducedMotion();
+  const wasVisible = useRef(visible);
+
+  // Android closes the window at once, and never calls onDismiss.
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasVisible.current && !visible) onClosed?.();
+    wasVisible.current = visible;
+  }, [visible, onClosed]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={visible}
+      animationType={fade && !reducedMotion ? 'fade' : 'none'}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <GestureHandlerRootView>
+        <ThemeScope scheme={scheme}>{children}</ThemeScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

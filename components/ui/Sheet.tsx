@@ -1,0 +1,43 @@
+import { createContext, useEffect, useRef, useState } from 'react';
+import { ModalWindow } from './ModalWindow';
+import { SheetPanel, type SheetProps } from './SheetPanel';
+
+/** Closes the surrounding Sheet, and runs a step once it has gone. Outside one, just runs it. */
+export const AfterSheetContext = createContext((step: () => void) => step());
+
+export function Sheet(props: SheetProps & { visible: boolean; onClosed?: () => void }) {
+  const { visible, title, onClose, onClosed } = props;
+  const nextStep = useRef<() => void>(null);
+
+  // What was last on show stays while the sheet slides away, though its owner has moved on.
+  const [shown, setShown] = useState<SheetProps>();
+  if (visible && shown !== props) setShown(props);
+
+  // An owner that unmounts the sheet on closing still gets the step that was chosen.
+  useEffect(() => () => nextStep.current?.(), []);
+
+  function closeThen(step: () => void) {
+    nextStep.current = step;
+    onClose();
+  }
+
+  function finishClosing() {
+    const step = nextStep.current;
+    nextStep.current = null;
+    onClosed?.();
+    step?.();
+  }
+
+  return (
+    <ModalWindow
+      label={title}
+      visible={shown !== undefined}
+      onClose={onClose}
+      onClosed={finishClosing}
+    >
+      <AfterSheetContext value={closeThen}>
+        {shown && <SheetPanel {...shown} open={visible} onLowered={() => setShown(undefined)} />}
+      </AfterSheetContext>
+    </ModalWindow>
+  );
+}

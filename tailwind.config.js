@@ -1,0 +1,26 @@
+const { kebabCase } = require('es-toolkit');
+const { corners, palettes, typeScale } = require('./constants/theme');
+
+const colorNames = Object.keys(palettes.light).map(kebabCase);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: {
+    relative: true,
+    files: ['./{app,components,hooks}/**/*.{ts,tsx}', './dev/*/*.tsx'],
+  },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // With these on, every coloured view sets a variable, which costs it a context on a phone.
+  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
+  theme: {
+    // In place of Tailwind's palette, so that only tokens exist. ThemeScope sets the variables.
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(
+        colorNames.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      ),
+    },
+    extend: { borderRadius: corners, fontSize: typeScale },
+  },
+};
