@@ -1,0 +1,24 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useNavigationTheme } from '@/hooks/useNavigationTheme';
+import { areas } from './areas';
+import { linking } from './linking';
+import { Stack } from './routing';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator() {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {areas.map(({ screens }, index) => (
+          <Fragment key={index}>{screens}</Fragment>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+import Constants from 'expo-constants';
+import type { Adapters } from '@/services/adapters';
+import { phoneAdapters } from '@/services/phoneAdapters';
+import { LOOPBACK } from './addresses';
+import { sharedStandIns } from './standIns';
+
+// The computer that serves the bundle runs the emulators too.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK;
+
+export const adapters: Adapters = {
+  ...phoneAdapters,
+  ...sharedStandIns(host),
+};

@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import type { Client } from '@/features/startClient';
+import type { Adapters } from '@/services/adapters';
+
+export const ClientContext = createContext<Client | null>(null);
+
+export function useClient(): Client {
+  const client = use(ClientContext);
+  if (!client) throw new Error('useClient needs a ClientContext above it.');
+  return client;
+}
+
+export function useAdapters(): Adapters {
+  return useClient().adapters;
+}
