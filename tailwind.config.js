@@ -11,8 +11,14 @@ module.exports = {
   },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // With these on, every coloured view sets a variable, which costs it a context on a phone.
-  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
+  corePlugins: {
+    // React Native brings its own reset, and Tailwind's would grey out empty fields.
+    preflight: false,
+    // With these on, every coloured view sets a variable, which costs it a context on a phone.
+    backgroundOpacity: false,
+    borderOpacity: false,
+    textOpacity: false,
+  },
   theme: {
     // In place of Tailwind's palette, so that only tokens exist. ThemeScope sets the variables.
     colors: {

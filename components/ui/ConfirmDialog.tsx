@@ -23,6 +23,7 @@ export function ConfirmDialog({ question, onAnswer }: Props) {
   return (
     <ModalWindow
       fade
+      topmost
       label={title}
       visible={!answer}
       onClose={cancel}

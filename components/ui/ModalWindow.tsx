@@ -3,6 +3,7 @@ import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SchemeContext } from '@/hooks/useColors';
+import { OverlayContentContext } from './overlays';
 import { ThemeScope } from './ThemeScope';
 
 interface Props extends PropsWithChildren {
@@ -13,11 +14,14 @@ interface Props extends PropsWithChildren {
   /** The window has gone. Before that, iOS shows no other window or picker. */
   onClosed?: () => void;
   fade?: boolean;
+  /** It is the dialog, which covers every other window. */
+  topmost?: boolean;
 }
 
 /** A see-through window over the whole app, in which the theme and gestures work. */
-export function ModalWindow({ visible, label, onClose, onClosed, fade, children }: Props) {
+export function ModalWindow({ visible, label, onClose, onClosed, fade, topmost, children }: Props) {
   const scheme = use(SchemeContext);
+  const { dialog } = use(OverlayContentContext);
   const reducedMotion = useReducedMotion();
   const wasVisible = useRef(visible);
 
@@ -33,6 +37,7 @@ export function ModalWindow({ visible, label, onClose, onClosed, fade, children 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Boolean(dialog) && !topmost}
       visible={visible}
       animationType={fade && !reducedMotion ? 'fade' : 'none'}
       onRequestClose={onClose}

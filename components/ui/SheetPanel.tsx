@@ -48,14 +48,14 @@ export function SheetPanel({
       style={{ pointerEvents: open ? 'auto' : 'none' }}
       onAccessibilityEscape={onClose}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Scrim onPress={onClose} />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.stage, { paddingTop: insets.top + 24 }]}
       >
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Scrim onPress={onClose} />
+        </Animated.View>
         <Animated.View style={[fill ? styles.full : styles.fitted, panelStyle]} onLayout={measure}>
           <View
             className="shrink grow rounded-t-sheet bg-card"
@@ -111,7 +111,7 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   fitted: { flexShrink: 1 },
   full: { flex: 1 },
 });
