@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
 import { ModalWindow } from './ModalWindow';
-import type { Question } from './overlays';
+import type { Question } from '@/hooks/useOverlays';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 

@@ -3,7 +3,7 @@ import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SchemeContext } from '@/hooks/useColors';
-import { OverlayContentContext } from './overlays';
+import { OverlayContentContext } from '@/hooks/useOverlays';
 import { ThemeScope } from './ThemeScope';
 
 interface Props extends PropsWithChildren {

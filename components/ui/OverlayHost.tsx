@@ -1,5 +1,5 @@
 import { use, useEffect, useId } from 'react';
-import { OverlayContentContext, useOverlayCommands } from './overlays';
+import { OverlayContentContext, useOverlayCommands } from '@/hooks/useOverlays';
 
 interface Props {
   /** Its window is going away, so a dialog waits for the host behind it. */

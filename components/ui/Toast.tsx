@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { cn } from './cn';
 import { Icon } from './Icon';
-import type { ToastKind } from './overlays';
+import type { ToastKind } from '@/hooks/useOverlays';
 import { Text } from './Text';
 
 const icons = { info: Info, success: CircleCheck, error: CircleAlert };

@@ -5,7 +5,7 @@ import {
   OverlayContentContext,
   type Question,
   type ToastKind,
-} from './overlays';
+} from '@/hooks/useOverlays';
 import { Toast } from './Toast';
 
 interface Asking {

@@ -25,7 +25,7 @@ export { ModalWindow } from './ModalWindow';
 export { OfflineBanner } from './OfflineBanner';
 export { OfflineState } from './OfflineState';
 export { OverlayHost } from './OverlayHost';
-export { useConfirm, useToast } from './overlays';
+export { useConfirm, useToast } from '@/hooks/useOverlays';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export { Row } from './Row';
