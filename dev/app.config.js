@@ -1,0 +1,17 @@
+const { cloneDeepWith } = require('es-toolkit');
+const { expo } = require('../app.json');
+
+// This root is one folder down, so the release's pictures are one folder up.
+const release = cloneDeepWith(expo, (value) =>
+  typeof value === 'string' && value.startsWith('./assets/') ? `.${value}` : undefined,
+);
+
+module.exports = {
+  ...release,
+  slug: 'morrow-dev',
+  platforms: [...release.platforms, 'web'],
+  ios: { ...release.ios, bundleIdentifier: `${release.ios.bundleIdentifier}.dev` },
+  android: { ...release.android, package: `${release.android.package}.dev` },
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+  plugins: [...release.plugins, '@config-plugins/react-native-webrtc'],
+};
