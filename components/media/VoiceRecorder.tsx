@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Sheet } from '@/components/ui';
+import type { Local, Voice } from '@/domain/media/types';
+import { useVoiceRecorder } from '@/hooks/media/useVoiceRecorder';
+import { NotSetUpBanner } from './NotSetUpBanner';
+import { PermissionBanner } from './PermissionBanner';
+import { HandsFreeBar } from './voice/HandsFreeBar';
+import { HeldBar } from './voice/HeldBar';
+import { MicrophoneButton } from './voice/MicrophoneButton';
+import { RecorderHint } from './voice/RecorderHint';
+
+/** The microphone at the end of a composer's row. While in use it covers the rest of that row. */
+export function VoiceRecorder({ onRecorded }: { onRecorded: (note: Local<Voice>) => void }) {
+  const recorder = useVoiceRecorder(onRecorded);
+  const { phase, isAvailable } = recorder;
+  const isExplaining = phase === 'hint' && !isAvailable;
+  const needsNoFinger = phase === 'handsFree' || phase === 'stopped';
+
+  return (
+    <>
+      {needsNoFinger && <View className="size-11" />}
+      {phase !== 'idle' && !isExplaining && (
+        <View className="absolute inset-0 justify-center bg-card px-2">
+          {phase === 'hint' && <RecorderHint recorder={recorder} />}
+          {phase === 'held' && <HeldBar meter={recorder.meter} />}
+          {needsNoFinger && <HandsFreeBar recorder={recorder} />}
+        </View>
+      )}
+      {!needsNoFinger && <MicrophoneButton recorder={recorder} />}
+      <Sheet visible={isExplaining} title="Voice notes" onClose={recorder.cancel}>
+        <NotSetUpBanner />
+        <PermissionBanner kind="microphone" />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { Refusal } from '../refusal';
+import type { Visual } from './types';
+
+export function notSetUp(): Refusal {
+  return new Refusal('failed-precondition', "Photos, videos and voice notes aren't set up.");
+}
+
+export function unreadable(kind: Visual['kind']): Refusal {
+  const formats = kind === 'photo' ? 'a JPEG or PNG' : 'an MP4 or MOV';
+  return new Refusal('invalid-argument', `Morrow can't read this ${kind}. Try ${formats} file.`);
+}

@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { fileNameFor, FORMATS } from '@/domain/media/formats';
+import type { Showable, Visual } from '@/domain/media/types';
+import { useSession } from '../useSession';
+import { useShowError } from './useShowError';
+
+/** Hands a file to the system's share sheet, fetching it first if it was only streamed. */
+export function useShareMedia() {
+  const { adapters, media } = useSession();
+  const showError = useShowError();
+  const [progress, setProgress] = useState(0);
+  const fetching = useRef<AbortController>(null);
+  useEffect(() => () => fetching.current?.abort(), []);
+
+  const { mutate, isPending } = useMutation({
+    async mutationFn(file: Showable<Visual>) {
+      fetching.current = new AbortController();
+      setProgress(0);
+      const transfer = { signal: fetching.current.signal, onProgress: setProgress };
+      await adapters.shareSheet.share({
+        uri: 'uri' in file ? file.uri : await media.download(file, transfer),
+        contentType: FORMATS[file.kind].contentType,
+        name: fileNameFor(`Morrow ${file.kind}`, file.kind),
+      });
+    },
+    onError: (error) => fetching.current?.signal.aborted || showError(error),
+  });
+
+  return {
+    share: mutate,
+    progress: isPending ? progress : null,
+    cancel: () => fetching.current?.abort(),
+  };
+}
