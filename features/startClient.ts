@@ -24,7 +24,7 @@ export async function startClient({ name, storage, ...parts }: ClientParts) {
     },
   };
   const sessions = createSessionHost(runtime);
-  return { ...runtime, sessions, account: startAccount(runtime, sessions) };
+  return { ...runtime, sessions, account: await startAccount(runtime, sessions, storage) };
 }
 
 export type Client = Awaited<ReturnType<typeof startClient>>;

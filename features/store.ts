@@ -1,14 +1,17 @@
 import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Storage } from 'redux-persist';
 import { deviceSlice } from './device/slice';
+import { ludoSlice } from './ludo/slice';
+import { peopleSlice } from './people/slice';
 import { preferencesSlice } from './preferences/slice';
+import { statusSlice } from './status/slice';
 
 /** Resets every slice that holds something of a member. */
 export const sessionEnded = createAction('session/ended');
 
 /** Resolves once the stored preferences are in. */
 export async function createStore(storage: Storage) {
-  const reducer = combineSlices(deviceSlice, {
+  const reducer = combineSlices(deviceSlice, peopleSlice, ludoSlice, statusSlice, {
     preferences: persistReducer({ key: 'preferences', storage }, preferencesSlice.reducer),
   });
   const store = configureStore({

@@ -1,5 +1,9 @@
 import type { Persistence } from 'firebase/auth';
 import type { FirebaseSettings } from '@/lib/firebase';
+import type { AccountAdapters } from './account/adapters';
+import type { ClipEncoder } from './ludo/clipEncoder';
+import type { MediaAdapters } from './media/adapters';
+import type { PushAdapters } from './push/adapters';
 
 export interface CrashReporter {
   report(error: unknown): void;
@@ -7,11 +11,14 @@ export interface CrashReporter {
 }
 
 /** What an entry hands to `startApp`: everything that differs from one deployment to another. */
-export interface Adapters {
+export interface Adapters extends AccountAdapters, MediaAdapters, PushAdapters {
   firebase: FirebaseSettings;
   authPersistence: Persistence;
   crashes: CrashReporter;
   operatorLinks: Record<'terms' | 'privacy' | 'support', string>;
   /** Opens Morrow's page in the system's settings, where permissions are given. */
   openSystemSettings(): Promise<void>;
+  watchScreenReader(listener: (isOn: boolean) => void): () => void;
+  ClipEncoder: ClipEncoder;
+  shareText(text: string): Promise<void>;
 }

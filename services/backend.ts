@@ -29,6 +29,8 @@ export interface Backend {
   auth: Auth;
   call: Call;
   clock: ServerClock;
+  /** Proves who the member is to a service outside Firebase. */
+  getIdToken(): Promise<string>;
   /** Each sign-in gets its own instance, so that no cached document or queued write outlives it. */
   openFirestore(): { firestore: Firestore; close(): Promise<void> };
 }
@@ -64,6 +66,11 @@ export function connectBackend(
     auth,
     call,
     clock,
+    async getIdToken() {
+      const token = await auth.currentUser?.getIdToken().catch(() => undefined);
+      if (!token) throw unreachable();
+      return token;
+    },
     openFirestore() {
       const firestore = connectFirestore(settings, auth);
       return { firestore, close: () => terminate(firestore) };

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { areas } from './areas';
 import { linking } from './linking';
+import { Notifications } from './push/Notifications';
 import { Stack } from './routing';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,6 +20,7 @@ export function SignedInNavigator() {
           <Fragment key={index}>{screens}</Fragment>
         ))}
       </Stack.Navigator>
+      <Notifications />
     </NavigationContainer>
   );
 }

@@ -1,8 +1,17 @@
 import { followNetwork } from '../device/followNetwork';
+import { startLudo } from '../ludo/startLudo';
+import { startMedia } from '../media/startMedia';
+import { startPeople } from '../people/startPeople';
+import { startPush } from '../push/startPush';
+import { startStatus } from '../status/startStatus';
 import type { SessionCore } from './core';
 
 /** Starts each area, after those that it stands on. None of them waits for the network. */
 export async function startAreas(core: SessionCore) {
   followNetwork(core);
-  return { ...core };
+  const media = startMedia(core);
+  const people = await startPeople(core);
+  const status = await startStatus(core, media);
+  const ludo = await startLudo(core, media);
+  return { ...core, media, people, status, ludo, push: startPush(core) };
 }

@@ -1,9 +1,12 @@
-import { error } from 'firebase-functions/logger';
+import { gatewaySms, smtpMail } from './account/delivery/smtp';
+import { reportToSentry } from './core/reportToSentry';
 import { taskQueue } from './core/taskQueue';
 import { createFunctions } from './createFunctions';
 
 export = createFunctions({
   clock: { now: async () => Date.now() },
   timers: taskQueue,
-  reportError: async (fault) => error(fault),
+  mail: smtpMail,
+  sms: gatewaySms,
+  reportError: reportToSentry,
 });

@@ -7,6 +7,7 @@ import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { LOOPBACK } from '@/dev/addresses';
 import { emulatorSettings } from '@/dev/emulators';
+import { nodeMedia } from '@/dev/media/node';
 import { sharedStandIns } from '@/dev/standIns';
 import { foregroundChanged, networkChanged } from '@/features/device/slice';
 import { openSession } from '@/features/session/openSession';
@@ -14,6 +15,7 @@ import { createStore } from '@/features/store';
 import { isFault } from '@/domain/refusal';
 import { connectBackend } from '@/services/backend';
 import { auth, db } from './admin';
+import { memoryTray } from './pushTray';
 import { nodeSqlFiles } from './sqlFiles';
 
 const scratch = mkdtempSync(join(tmpdir(), 'morrow-'));
@@ -40,9 +42,13 @@ export function newDisk() {
 }
 
 /** The adapters of a client in Node. */
-export function nodeAdapters(_disk) {
+export function nodeAdapters(disk) {
   return {
     ...sharedStandIns(LOOPBACK),
+    ...nodeMedia(disk.folder),
+    deviceName: 'Test phone',
+    secrets: disk.storage,
+    notificationTray: memoryTray(),
     authPersistence: inMemoryPersistence,
     crashes: { report: (error) => faults.push(error), identify() {} },
   };

@@ -13,7 +13,7 @@ interface Allowance {
 
 const floodGuard = new RateLimiterMemory({ points: 1200, duration: 60 });
 
-function tooOften(waitMs: number): Refusal {
+export function tooOften(waitMs: number): Refusal {
   const wait = formatDistanceStrict(waitMs, 0, { roundingMethod: 'ceil' });
   return new Refusal('resource-exhausted', `That's too many for now. Try again in ${wait}.`);
 }

@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { AreaName } from '@/domain/areas';
+import type { MailSender, SmsSender } from '../account/delivery/senders';
 import type { PushSender } from '../push/pushSender';
 import type { Area } from './area';
 
@@ -29,6 +30,8 @@ export interface MediaEraser {
 export interface ServerDeps {
   clock: Clock;
   timers: TimerQueue;
+  mail: MailSender;
+  sms: SmsSender;
   reportError(error: unknown, uid?: string): Promise<void>;
   push?: PushSender;
   media?: MediaEraser;

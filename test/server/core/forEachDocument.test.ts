@@ -1,0 +1,20 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { forEachDocument } from '@/functions/src/core/forEachDocument';
+import { db } from '@/test/support/admin';
+import { randomId } from '@/test/support/client';
+
+test('a walk covers every page, goes past a failure, and then says that it failed', async () => {
+  const items = db.collection(`walk-${randomId()}`);
+  const batch = db.batch();
+  range(250).forEach((n) => batch.set(items.doc(), { n, due: n % 3 }));
+  await batch.commit();
+
+  const walk = forEachDocument(items.where('due', '<=', 2).orderBy('due'), async (item) => {
+    if (item.get('n') === 3) throw new Error('bad item');
+    await item.ref.delete();
+  });
+
+  await expect(walk).rejects.toMatchObject({ errors: [new Error('bad item')] });
+  expect((await items.get()).docs.map((item) => item.get('n'))).toEqual([3]);
+});
