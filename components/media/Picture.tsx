@@ -12,7 +12,7 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError' | '
 }
 
 /** Fills its parent with the blurred placeholder, and then with the picture at `uri`. */
-export function Picture({ media, uri, label = '', contentFit = 'cover', ...props }: Props) {
+export function Picture({ media, uri, label = '', contentFit = 'cover', onLoad, ...props }: Props) {
   return (
     <Image
       source={uri ? { uri } : null}
@@ -30,6 +30,8 @@ export function Picture({ media, uri, label = '', contentFit = 'cover', ...props
       accessible={label !== ''}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
+      // The placeholder's loading must not pass for the picture's.
+      onLoad={uri ? onLoad : undefined}
       {...props}
     />
   );

@@ -83,8 +83,9 @@ export function createUploads(
     async copy(source: MediaFile, mediaKey: string, transfer?: Transfer) {
       const file = { kind: source.kind, mediaKey };
       if (!(await outgoing.find(nameOf(file)))) {
-        const uri = await download(source, { signal: transfer?.signal });
-        await cached.copyIn(nameOf(file), uri);
+        const uri =
+          (await cached.find(nameOf(file))) ??
+          (await cached.copyIn(nameOf(file), await download(source, { signal: transfer?.signal })));
         await outgoing.copyIn(nameOf(file), uri);
       }
       await upload(file, transfer);

@@ -30,18 +30,20 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
     showError(error);
   }
 
+  function stop() {
+    if (phase.get() !== 'held' && phase.get() !== 'handsFree') return;
+    phase.set('stopped');
+    recording.stop().catch(fail);
+  }
+
   function start(as: Phase) {
     phase.set(as);
     void impactAsync();
-    recording.start(() => phase.set('stopped')).catch(fail);
+    recording.start(stop).catch(fail);
   }
 
-  const stopOnLeaving = useEffectEvent(() => {
-    if (phase.get() !== 'held' && phase.get() !== 'handsFree') return;
-    phase.set('stopped');
-    recording.pause().catch(reportError);
-  });
-  useEffect(() => navigation.addListener('blur', () => stopOnLeaving()), [navigation]);
+  const interrupt = useEffectEvent(stop);
+  useEffect(() => navigation.addListener('blur', () => interrupt()), [navigation]);
   useEffect(() => () => void recording.cancel().catch(reportError), [recording, reportError]);
 
   function send() {

@@ -3,7 +3,7 @@ import { createObservable } from '@/utils/observable';
 
 const RATES = [1, 1.5, 2];
 
-export interface Playback {
+interface Playback {
   id: string;
   isPlaying: boolean;
   positionSec: number;
@@ -67,6 +67,7 @@ function load({ id, uri, fromSec, onFailed, whileOpen }: Note) {
     },
   };
   state.set({ id, isPlaying: true, positionSec: fromSec, rate });
+  if (player.isLoaded) follow(player.currentStatus);
 }
 
 /** The app's one player of voice notes, so that a note at rest costs nothing and no two play at once. */

@@ -27,7 +27,7 @@ export const VOICE_QUALITY: RecordingOptions = {
 const METER_INTERVAL = 100;
 const SHORTEST_SEC = 0.5;
 
-export interface Meter {
+interface Meter {
   seconds: number;
   levels: number[];
 }
@@ -41,26 +41,20 @@ const setMode = (allowsRecording: boolean) =>
 export function createVoiceRecording(recorder: AudioRecorder, files: DeviceFiles) {
   const meter = createObservable(AT_REST);
   const inTurn = oneAtATime();
-  let take: { uri: string | null; timer: ReturnType<typeof setInterval> } | undefined;
-
-  function pause() {
-    clearInterval(take?.timer);
-    if (take && recorder.isRecording) recorder.pause();
-  }
+  let metering: ReturnType<typeof setInterval> | undefined;
+  let fileUri: string | null = null;
 
   function measure(onFull: () => void) {
-    const { isRecording, durationMillis, metering } = recorder.getStatus();
-    if (!isRecording) return;
-    const seconds = Math.min(durationMillis / SECOND, MAX_VOICE_SEC);
-    meter.set({ seconds, levels: [...meter.get().levels, loudnessOf(metering)] });
-    if (seconds === MAX_VOICE_SEC) {
-      pause();
-      onFull();
-    }
+    const status = recorder.getStatus();
+    if (!status.isRecording) return;
+    const seconds = Math.min(status.durationMillis / SECOND, MAX_VOICE_SEC);
+    meter.set({ seconds, levels: [...meter.get().levels, loudnessOf(status.metering)] });
+    if (seconds === MAX_VOICE_SEC) onFull();
   }
 
   async function start(onFull: () => void) {
     voicePlayback.stop();
+    meter.set(AT_REST);
     try {
       await setMode(true);
       // Given its options again, iOS records into a new file.
@@ -70,33 +64,40 @@ export function createVoiceRecording(recorder: AudioRecorder, files: DeviceFiles
       await setMode(false);
       throw new Refusal('failed-precondition', "The microphone isn't available right now.");
     }
-    take = { uri: recorder.uri, timer: setInterval(() => measure(onFull), METER_INTERVAL) };
+    fileUri = recorder.uri;
+    metering = setInterval(() => measure(onFull), METER_INTERVAL);
   }
 
-  async function end(stop: () => Promise<string | null>) {
-    const heard = meter.get();
-    clearInterval(take?.timer);
-    take = undefined;
+  async function stop() {
+    if (metering === undefined) return;
+    clearInterval(metering);
+    metering = undefined;
+    try {
+      await recorder.stop();
+      fileUri = recorder.uri;
+    } finally {
+      await setMode(false);
+    }
+  }
+
+  function takeOut() {
+    const recorded = { ...meter.get(), uri: fileUri };
     meter.set(AT_REST);
-    return { ...heard, uri: await stop().finally(() => setMode(false)) };
-  }
-
-  async function stopRecorder() {
-    await recorder.stop();
-    return recorder.uri;
+    fileUri = null;
+    return recorded;
   }
 
   async function cancel() {
-    if (!take) return;
-    const startedAt = take.uri;
     // A recorder that was released with its screen has stopped, and answers nothing more.
-    const { uri } = await end(() => stopRecorder().catch(() => startedAt));
+    await stop().catch(() => undefined);
+    const { uri } = takeOut();
     if (uri) await files.discard(uri);
   }
 
   async function finish(): Promise<Local<Voice> | null> {
     if (meter.get().seconds < SHORTEST_SEC) return cancel().then(() => null);
-    const { uri, seconds, levels } = await end(stopRecorder);
+    await stop();
+    const { uri, seconds, levels } = takeOut();
     invariant(uri, 'The recorder gave no file.');
     return {
       kind: 'voice',
@@ -108,9 +109,9 @@ export function createVoiceRecording(recorder: AudioRecorder, files: DeviceFiles
 
   return {
     meter,
-    /** At the limit of length it pauses, and calls `onFull`. */
     start: (onFull: () => void) => inTurn(() => start(onFull)),
-    pause: () => inTurn(async () => pause()),
+    /** Lets the microphone go, and keeps the note for `finish` or `cancel`. */
+    stop: () => inTurn(stop),
     /** Gives null for a note too short to hold a word. */
     finish: () => inTurn(finish),
     cancel: () => inTurn(cancel),

@@ -22,7 +22,7 @@ async function inspect(file: FileReader) {
     ? secondsBeforeFragments(track) + inFragments
     : ticks / ticksPerSecond;
   const size = shownSizeOf(track);
-  if (!(Number.isFinite(seconds) && seconds && size.width && size.height))
+  if (!(Number.isFinite(seconds) && seconds > 0 && size.width && size.height))
     throw unreadable('video');
   return { seconds, size, blanks: blanksFor(file.size, boxes, movie) };
 }
