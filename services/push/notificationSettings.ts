@@ -1,0 +1,24 @@
+import { doc, setDoc, type Firestore } from 'firebase/firestore';
+import { notificationSettingsPath, type NotificationSettings } from '@/domain/push/notice';
+import { listenToDocument } from '../listen';
+
+interface Owner {
+  firestore: Firestore;
+  uid: string;
+  signal: AbortSignal;
+}
+
+export function openNotificationSettings({ firestore, uid, signal }: Owner) {
+  const ref = doc(firestore, notificationSettingsPath(uid));
+  return {
+    watch: (next: (settings: NotificationSettings) => void) =>
+      listenToDocument(
+        ref,
+        (stored) => {
+          if (stored.exists() || !stored.metadata.fromCache) next(stored.data() ?? {});
+        },
+        { signal, includeMetadataChanges: true },
+      ),
+    change: (settings: NotificationSettings) => setDoc(ref, settings, { merge: true }),
+  };
+}
