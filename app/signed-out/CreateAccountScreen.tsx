@@ -6,16 +6,18 @@ import { FormField, FormScreen, ScreenHeader } from '@/components/ui';
 import { signUpSchema } from '@/domain/account/credentials';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useClient } from '@/hooks/useClient';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { phoneRegion } from '@/services/account/region';
 import type { SignedOutScreenProps } from '@/types/routes/account';
 
 export function CreateAccountScreen({ route }: SignedOutScreenProps<'CreateAccount'>) {
   const { account } = useClient();
-  const { field, submit, isBusy, error } = useAccountForm({
+  const { field, submit, isBusy, isDirty, error } = useAccountForm({
     schema: signUpSchema(phoneRegion()),
     initial: { displayName: '', username: '', contact: route.params.contact, password: '' },
     run: account.signUp,
   });
+  useDiscardGuard(isDirty, 'Discard your new account?');
 
   return (
     <FormScreen backdrop={<Backdrop />} header={<ScreenHeader title="Create account" />}>

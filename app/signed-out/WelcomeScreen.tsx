@@ -11,13 +11,13 @@ import type { SignedOutScreenProps } from '@/types/routes/account';
 
 export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
   const { account } = useClient();
-  const { form, field, submit, isBusy, error } = useAccountForm({
+  const { field, submit, getValues, isBusy, error } = useAccountForm({
     schema: signInSchema(phoneRegion()),
     initial: { contact: '', password: '' },
     run: account.signIn,
   });
   const goTo = (screen: 'CreateAccount' | 'ForgotPassword') =>
-    navigation.navigate(screen, { contact: form.getValues('contact') });
+    navigation.navigate(screen, { contact: getValues('contact') });
 
   return (
     <FormScreen backdrop={<Backdrop />} contentClassName="justify-center px-6">

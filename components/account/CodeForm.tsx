@@ -15,7 +15,7 @@ export function CodeForm({ prompt }: { prompt: CodePrompt }) {
   const { field, submit, isBusy, error } = useAccountForm({
     schema: object({ code: codeSchema }),
     initial: { code: '' },
-    run: async ({ code }) => void (await prompt.submit(code)),
+    run: ({ code }) => prompt.submit(code),
     onDone: prompt.onDone,
     placeError(failure) {
       const isHandedBack = prompt.handBack(failure);

@@ -2,5 +2,5 @@
 export interface CodeRequest {
   contact: string;
   resend(): Promise<unknown>;
-  submit(code: string): Promise<unknown>;
+  submit(code: string): Promise<void>;
 }

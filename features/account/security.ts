@@ -1,4 +1,5 @@
 import { accountApi } from '@/domain/account/api';
+import type { Credentials } from '@/domain/account/credentials';
 import { wrongPassword } from '@/domain/account/refusals';
 import { holdDeviceToken, ownAddress, provePassword } from '@/services/account/auth';
 import type { Runtime } from '../session/core';
@@ -28,7 +29,7 @@ export function createSecurity({ backend }: Runtime, signOut: () => Promise<void
       await holdDeviceToken(backend, token);
     },
 
-    async changeContact(password: string, contact: string): Promise<CodeRequest> {
+    async changeContact({ contact, password }: Credentials): Promise<CodeRequest> {
       const send = async () =>
         call(accountApi.requestContactChange, { proof: await prove(password), contact });
       await send();

@@ -1,5 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
 import type { AnyObjectSchema, Schema } from 'yup';
 import { toRefusal } from '@/domain/refusal';
 import { useAccountAction, type AccountAction } from './useAccountAction';
@@ -16,6 +22,7 @@ export function useAccountForm<Values extends FieldValues>(options: Options<Valu
     resolver: yupResolver(schema),
     defaultValues: initial,
   });
+  const { isDirty } = useFormState({ control: form.control });
 
   const { start, isBusy, error } = useAccountAction({
     ...options,
@@ -39,5 +46,5 @@ export function useAccountForm<Values extends FieldValues>(options: Options<Valu
       onSubmitEditing: next ? () => form.setFocus(next) : submit,
     }) as const;
 
-  return { form, field, submit, isBusy, error };
+  return { field, submit, getValues: form.getValues, isDirty, isBusy, error };
 }

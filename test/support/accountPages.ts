@@ -24,3 +24,9 @@ export async function submitSignUp(page: Page, { displayName, username, contact,
   });
   await press(page, 'Continue');
 }
+
+export async function confirmWith(page: Page, name: string) {
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('button', { name, exact: true }).click();
+  await dialog.waitFor({ state: 'hidden' });
+}

@@ -21,3 +21,5 @@ export async function createMember(given = {}) {
   const details = { ...newDetails(), ...omitBy(given, isUndefined) };
   return { uid: await createAccount(await serverContext(), details), ...details };
 }
+
+export const codeOtherThan = (code: string) => (code === '000000' ? '000001' : '000000');
