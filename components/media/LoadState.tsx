@@ -12,7 +12,7 @@ export function LoadState({ error, onRetry }: { error?: string | null; onRetry?:
           <Text role="alert" variant="note" tone="onMedia" className="text-center">
             {error}
           </Text>
-          <Button label="Try again" icon={RotateCw} size="small" onPress={onRetry} />
+          {onRetry && <Button label="Try again" icon={RotateCw} size="small" onPress={onRetry} />}
         </View>
       ) : (
         <View className="rounded-full bg-scrim/60 p-3">

@@ -1,13 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
-import { Screen, ThemeScope } from '@/components/ui';
+import type { ComponentProps } from 'react';
+import { cn, Screen, ThemeScope } from '@/components/ui';
 
 /** The black screen on which a photo or video is shown at full size. */
-export function Stage({ children }: PropsWithChildren) {
+export function Stage({ className, ...props }: ComponentProps<typeof Screen>) {
   return (
     <ThemeScope scheme="dark">
       <StatusBar style="light" />
-      <Screen className="bg-media">{children}</Screen>
+      <Screen className={cn('bg-media', className)} {...props} />
     </ThemeScope>
   );
 }

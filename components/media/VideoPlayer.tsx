@@ -1,8 +1,11 @@
 import { VideoView } from 'expo-video';
 import { View } from 'react-native';
+import { notDuringCall } from '@/domain/media/refusals';
 import type { Showable, Video } from '@/domain/media/types';
+import { selectIsInCall } from '@/features/call/slice';
 import { useMediaUri } from '@/hooks/media/useMediaUri';
 import { useVideoPlayback, type PlaybackOptions } from '@/hooks/media/useVideoPlayback';
+import { useLiveState } from '@/hooks/useLiveState';
 import { LoadState } from './LoadState';
 import { Picture } from './Picture';
 
@@ -41,14 +44,19 @@ export function VideoPlayer({
   ...options
 }: Options & { media: Showable<Video>; className?: string }) {
   const { uri, error, retry, markBroken } = useMediaUri(media);
+  const isInCall = useLiveState(selectIsInCall);
   return (
     <View className={className}>
-      {uri ? (
+      {uri && !isInCall ? (
         <Playing key={uri} uri={uri} onFailed={markBroken} {...options} />
       ) : (
         <>
           <Picture media={media} contentFit="contain" />
-          <LoadState error={error} onRetry={retry} />
+          {isInCall ? (
+            <LoadState error={notDuringCall().message} />
+          ) : (
+            <LoadState error={error} onRetry={retry} />
+          )}
         </>
       )}
     </View>

@@ -12,15 +12,14 @@ import { RecorderHint } from './voice/RecorderHint';
 /** The microphone at the end of a composer's row. While in use it covers the rest of that row. */
 export function VoiceRecorder({ onRecorded }: { onRecorded: (note: Local<Voice>) => void }) {
   const recorder = useVoiceRecorder(onRecorded);
-  const { phase, isAvailable } = recorder;
+  const { phase, isAvailable, needsNoFinger } = recorder;
   const isExplaining = phase === 'hint' && !isAvailable;
-  const needsNoFinger = phase === 'handsFree' || phase === 'stopped';
 
   return (
     <>
       {needsNoFinger && <View className="size-11" />}
       {phase !== 'idle' && !isExplaining && (
-        <View className="absolute inset-0 justify-center bg-card px-2">
+        <View className="absolute inset-0 justify-center bg-card px-1">
           {phase === 'hint' && <RecorderHint recorder={recorder} />}
           {phase === 'held' && <HeldBar meter={recorder.meter} />}
           {needsNoFinger && <HandsFreeBar recorder={recorder} />}

@@ -1,6 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 import { idOf } from '@/domain/media/keys';
+import { notDuringCall } from '@/domain/media/refusals';
 import type { Showable, Voice } from '@/domain/media/types';
+import { selectIsInCall } from '@/features/call/slice';
 import { voicePlayback } from '@/services/media/voicePlayback';
 import { useAppNavigation } from '../useAppNavigation';
 import { useSession } from '../useSession';
@@ -9,7 +11,7 @@ import { useShowError } from './useShowError';
 
 export function useVoiceNote(note: Showable<Voice>) {
   const id = idOf(note);
-  const { signal } = useSession();
+  const { signal, store } = useSession();
   const navigation = useAppNavigation();
   const showError = useShowError();
   const { uri, error, retry, markBroken } = useMediaUri(note);
@@ -36,6 +38,7 @@ export function useVoiceNote(note: Showable<Voice>) {
 
   function play() {
     if (!uri) return;
+    if (selectIsInCall(store.getState())) return showError(notDuringCall());
     setCue(undefined);
     voicePlayback
       .play({ id, uri, fromSec: positionSec, onFailed: markBroken, whileOpen: stopWithScreen })

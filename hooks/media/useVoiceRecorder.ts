@@ -2,10 +2,14 @@ import { useAudioRecorder } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { notDuringCall } from '@/domain/media/refusals';
 import type { Local, Voice } from '@/domain/media/types';
+import { selectIsInCall } from '@/features/call/slice';
 import { createVoiceRecording, VOICE_QUALITY } from '@/services/media/voiceRecording';
 import { createObservable } from '@/utils/observable';
 import { useAppNavigation } from '../useAppNavigation';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { useLiveState } from '../useLiveState';
 import { useObservable } from '../useObservable';
 import { useSession } from '../useSession';
 import { usePermission } from './usePermission';
@@ -18,11 +22,15 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   const { adapters, media, reportError } = useSession();
   const navigation = useAppNavigation();
   const showError = useShowError();
+  const isInCall = useLiveState(selectIsInCall);
   const microphone = usePermission('microphone');
   const recorder = useAudioRecorder(VOICE_QUALITY);
   const [recording] = useState(() => createVoiceRecording(recorder, adapters.files));
   // A gesture's events can come faster than React draws, and each must see what the last one did.
   const [phase] = useState(() => createObservable<Phase>('idle'));
+  const shownPhase = useObservable(phase);
+  const needsNoFinger = shownPhase === 'handsFree' || shownPhase === 'stopped';
+  useDiscardGuard(needsNoFinger, 'Discard this voice note?');
   const isAvailable = media.isSetUp && !microphone.isBlocked;
 
   function fail(error: unknown) {
@@ -37,6 +45,7 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   }
 
   function start(as: Phase) {
+    if (isInCall) return fail(notDuringCall());
     phase.set(as);
     void impactAsync();
     recording.start(stop).catch(fail);
@@ -44,6 +53,9 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
 
   const interrupt = useEffectEvent(stop);
   useEffect(() => navigation.addListener('blur', () => interrupt()), [navigation]);
+  useEffect(() => {
+    if (isInCall) interrupt();
+  }, [isInCall]);
   useEffect(() => () => void recording.cancel().catch(reportError), [recording, reportError]);
 
   function send() {
@@ -67,7 +79,8 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   }
 
   return {
-    phase: useObservable(phase),
+    phase: shownPhase,
+    needsNoFinger,
     meter: recording.meter,
     isAvailable,
     send,

@@ -22,7 +22,7 @@ export function CaptionBar({ caption, limit, onChange, onSend }: Props) {
           placeholder="Add a caption"
           value={caption}
           onChangeText={onChange}
-          className="max-h-32 min-h-12 flex-1 rounded-bubble border border-line bg-card px-4 py-3"
+          className="max-h-32 min-h-12 flex-1 rounded-bubble border border-line bg-card px-4 py-3 web:[field-sizing:content]"
         />
         <IconButton
           icon={SendHorizontal}

@@ -8,12 +8,17 @@ import { RecordingTime } from './RecordingTime';
 export function HeldBar({ meter }: Pick<VoiceRecorderControls, 'meter'>) {
   const { seconds } = useObservable(meter);
   return (
-    <View className="flex-row items-center gap-2 pl-3 pr-14">
+    <View className="flex-row items-center gap-1 pl-3 pr-12">
       <RecordingTime seconds={seconds} />
-      <View className="flex-1 flex-row items-center justify-center">
-        <Icon icon={ChevronLeft} tone="muted" size={18} />
-        <Text variant="note" tone="muted" maxFontSizeMultiplier={1.4} className="shrink">
-          Slide to cancel
+      <View className="flex-1 items-center">
+        <View className="flex-row items-center">
+          <Icon icon={ChevronLeft} size={16} />
+          <Text variant="label" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+            Slide to cancel
+          </Text>
+        </View>
+        <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+          or up for hands-free
         </Text>
       </View>
     </View>

@@ -1,5 +1,3 @@
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { noop } from 'es-toolkit';
@@ -40,12 +38,6 @@ export function MicrophoneButton({ recorder }: { recorder: VoiceRecorderControls
           onLongPress={noop}
           delayLongPress={HOLD_MS}
         />
-        {isHeld && (
-          <View className="absolute bottom-16 w-11 items-center gap-1 rounded-full border border-line bg-card py-3">
-            <Icon icon={Lock} tone="muted" size={18} />
-            <Icon icon={ChevronUp} tone="muted" size={18} />
-          </View>
-        )}
       </View>
     </GestureDetector>
   );
