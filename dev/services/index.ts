@@ -9,6 +9,7 @@ import { MINUTE, SECOND } from '@/domain/time';
 import { LOOPBACK, PORTS } from '../addresses';
 import '../emulatorEnvironment';
 import { createMediaRouter } from '../media/server';
+import { createPushRouter } from '../push/server';
 import { invoke } from './invoke';
 import { mailResetLinks } from './resetLinks';
 import { runTimers } from './timerRunner';
@@ -29,9 +30,10 @@ if (settings.periodic) {
   setInterval(() => mailResetLinks().catch(console.error), 2 * SECOND);
 }
 
-const directory = path.resolve(settings.media);
+const admin = { auth: getAuth(), db: getFirestore() };
 express()
   .use(cors())
-  .use('/media', createMediaRouter({ directory, auth: getAuth(), db: getFirestore() }))
+  .use('/media', createMediaRouter({ ...admin, directory: path.resolve(settings.media) }))
+  .use('/push', createPushRouter(admin))
   .listen(PORTS.standIns, LOOPBACK)
   .on('listening', () => console.log('The stand-ins are ready.'));

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type {
   Browser,
   BrowserContext,
@@ -10,6 +11,7 @@ import { localUrl } from '@/dev/urls';
 
 export const launchOptions: LaunchOptions = {
   executablePath: findChromium(),
+  env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
   args: [
     '--use-fake-device-for-media-stream',
     '--allow-loopback-in-peer-connection',
