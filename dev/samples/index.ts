@@ -6,6 +6,7 @@ import { takeStep } from '@/functions/src/people/requests';
 import '../emulatorEnvironment';
 import { serverStandIns } from '../functions/standIns';
 import { SAMPLE_MEMBERS, SAMPLE_PASSWORD } from './members';
+import { postSampleStatuses } from './status';
 
 async function findOrCreate(context: Context, username: keyof typeof SAMPLE_MEMBERS) {
   const uid: string | undefined = (await usernameRef(context.db, username).get()).get('uid');
@@ -27,6 +28,7 @@ export async function seedSamples() {
     const friend = await findOrCreate(context, username);
     await takeStep({ ...context, uid: ana }, 'request', friend);
     await takeStep({ ...context, uid: friend }, 'accept', ana);
+    await postSampleStatuses({ ...context, uid: friend }, username);
   }
   await seeded.set({});
 }
