@@ -13,12 +13,15 @@ function formatter(options: Intl.DateTimeFormatOptions) {
 
 const shortWeekday = formatter({ weekday: 'short' });
 const longWeekday = formatter({ weekday: 'long' });
-const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
+
 const weekdayAndDate = formatter({ weekday: 'short', day: 'numeric', month: 'long' });
 const numericDate = formatter({ day: 'numeric', month: 'numeric', year: '2-digit' });
 
 /** "9:41 AM" */
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+
+/** "Mar 15" */
+export const formatDayAndMonth = formatter({ day: 'numeric', month: 'short' });
 
 /** "March 15, 2027" */
 export const formatLongDate = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
@@ -29,7 +32,7 @@ export function formatListTime(at: Instant, now: Instant = Date.now()): string {
   if (days === 0) return formatTime(at);
   if (days === 1) return 'Yesterday';
   if (days > 1 && days < 7) return shortWeekday(at);
-  return isSameYear(at, now) ? dayAndMonth(at) : numericDate(at);
+  return isSameYear(at, now) ? formatDayAndMonth(at) : numericDate(at);
 }
 
 /** Above a day's messages: "Today", "Yesterday", "Monday", "Mon, March 15" or the long date. */
@@ -39,6 +42,11 @@ export function formatDayLine(at: Instant, now: Instant = Date.now()): string {
   if (days === 1) return 'Yesterday';
   if (days > 1 && days < 7) return longWeekday(at);
   return isSameYear(at, now) ? weekdayAndDate(at) : formatLongDate(at);
+}
+
+/** "Yesterday, 9:41 AM" */
+export function formatDayAndTime(at: Instant, now: Instant = Date.now()): string {
+  return `${formatDayLine(at, now)}, ${formatTime(at)}`;
 }
 
 /** "Just now", "5 min ago", "3 h ago", "Yesterday", "4 days ago", then the date. */

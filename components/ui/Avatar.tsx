@@ -50,6 +50,8 @@ export function Avatar({ name, uri, size = 56, group, seed, className }: Props) 
         <Image
           source={{ uri }}
           recyclingKey={uri}
+          // A copy on disk would outlive a sign-out.
+          cachePolicy="memory"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -1,9 +1,11 @@
-import { createContext, useEffect, useRef, useState } from 'react';
+import { createContext, use, useEffect, useRef, useState } from 'react';
 import { ModalWindow } from './ModalWindow';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /** Closes the surrounding Sheet, and runs a step once it has gone. Outside one, just runs it. */
 export const AfterSheetContext = createContext((step: () => void) => step());
+
+export const useAfterSheet = () => use(AfterSheetContext);
 
 export function Sheet(props: SheetProps & { visible: boolean; onClosed?: () => void }) {
   const { visible, title, onClose, onClosed } = props;

@@ -1,6 +1,5 @@
-import { use } from 'react';
 import { RowLabel, type RowLabelProps } from './RowLabel';
-import { AfterSheetContext } from './Sheet';
+import { useAfterSheet } from './Sheet';
 import { Touchable } from './Touchable';
 
 interface Props extends RowLabelProps {
@@ -12,7 +11,7 @@ interface Props extends RowLabelProps {
 }
 
 export function SheetAction({ onPress, keepOpen, disabled, ...label }: Props) {
-  const afterSheet = use(AfterSheetContext);
+  const afterSheet = useAfterSheet();
   return (
     <Touchable
       disabled={disabled}

@@ -35,7 +35,7 @@ export { ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedTabs } from './SegmentedTabs';
-export { Sheet } from './Sheet';
+export { Sheet, useAfterSheet } from './Sheet';
 export { SheetAction } from './SheetAction';
 export { SheetFrame } from './SheetFrame';
 export { Skeleton } from './Skeleton';

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SectionTitle } from '@/components/ui';
+
+/** A titled and counted list of PersonLines. An empty one is not drawn. */
+export function PeopleSection({ title, children }: { title: string; children: ReactElement[] }) {
+  if (children.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={`${title} · ${children.length}`} className="px-0 pb-1" />
+      <View role="list" aria-label={title}>
+        {children}
+      </View>
+    </>
+  );
+}
