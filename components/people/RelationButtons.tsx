@@ -2,7 +2,7 @@ import { Button } from '@/components/ui';
 import { usePerson } from '@/hooks/people/usePerson';
 import { usePersonAction } from '@/hooks/people/usePersonAction';
 import { useRelation } from '@/hooks/people/useRelation';
-import { formatListTime } from '@/utils/dates';
+import { formatDayAndMonth } from '@/utils/dates';
 
 interface Look {
   size?: 'regular' | 'small';
@@ -63,7 +63,7 @@ export function RelationButtons({
         <Button
           disabled
           variant="neutral"
-          label={`Connect from ${formatListTime(relation.until)}`}
+          label={`Connect from ${formatDayAndMonth(relation.until)}`}
           {...look}
         />
       );

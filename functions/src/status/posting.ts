@@ -1,0 +1,56 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import type { InputOf } from '@/domain/api';
+import { uploaderOf } from '@/domain/media/keys';
+import { checkVideoLength } from '@/domain/media/limits';
+import { Refusal } from '@/domain/refusal';
+import type { statusApi } from '@/domain/status/api';
+import {
+  expiryOf,
+  MAX_LIVE_STATUSES,
+  MAX_STATUS_VIDEO_SEC,
+  type StatusContent,
+} from '@/domain/status/status';
+import type { ActorContext } from '../people/connections';
+import { liveStatusesOf, shareStatuses, statuses } from './statuses';
+
+const keyOf = (content?: StatusContent) =>
+  content?.kind === 'text' ? undefined : content?.mediaKey;
+
+/** Posting an id again, as after a lost answer, replaces its content and keeps its times. */
+export async function postStatus(
+  context: ActorContext,
+  { id, content }: InputOf<typeof statusApi.post>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const mediaKey = keyOf(content);
+  if (!id.startsWith(`${uid}_`) || (mediaKey && uploaderOf(mediaKey) !== uid)) {
+    throw new Refusal('permission-denied', 'You can post only your own status.');
+  }
+  if (content.kind === 'video') checkVideoLength(content.durationSec, MAX_STATUS_VIDEO_SEC);
+
+  const ref = statuses(db).doc(id);
+  const { expiresAt, formerKey } = await db.runTransaction(async (transaction) => {
+    const former = (await transaction.get(ref)).data();
+    if (!former && (await liveStatusesOf(context, uid, transaction)).length >= MAX_LIVE_STATUSES) {
+      throw new Refusal(
+        'resource-exhausted',
+        `You can have up to ${MAX_LIVE_STATUSES} statuses at a time. Delete one first.`,
+      );
+    }
+    const createdAt = former?.createdAt.toMillis() ?? now;
+    const expiry = expiryOf({ createdAt });
+    transaction.set(ref, {
+      ...content,
+      ownerId: uid,
+      createdAt: Timestamp.fromMillis(createdAt),
+      expiresAt: Timestamp.fromMillis(expiry),
+    });
+    return { expiresAt: expiry, formerKey: keyOf(former) };
+  });
+
+  await Promise.all([
+    shareStatuses(context, uid),
+    context.timers.schedule({ area: 'status', id, at: expiresAt }).catch(context.reportError),
+    formerKey && formerKey !== mediaKey && context.media?.delete(formerKey),
+  ]);
+}

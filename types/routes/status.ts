@@ -1,0 +1,1 @@
+export type StatusRoutes = { StatusComposer: undefined; StatusViewer: { ownerId: string } };
