@@ -332,6 +332,41 @@ service cloud.firestore {
       }
     }
 
+    // The owner posts and deletes through the server, so no client sets a time.
+    match /statuses/{statusId} {
+      function isOpenToViewer(status) {
+        return request.time < status.expiresAt && isConnectedTo(status.ownerId);
+      }
+
+      function storedStatus() {
+        return get(/databases/$(database)/documents/statuses/$(statusId)).data;
+      }
+
+      allow read: if isSelf(resource.data.ownerId);
+      allow get: if isMember() && isOpenToViewer(resource.data);
+
+      match /views/{viewerId} {
+        allow read: if isSelf(storedStatus().ownerId);
+        allow create: if isSelf(viewerId)
+          && request.resource.data == { 'statusId': statusId, 'viewerId': viewerId, 'viewedAt': request.time }
+          && isOpenToViewer(storedStatus());
+      }
+    }
+
+    match /{path=**}/views/{viewerId} {
+      allow read: if isSelf(resource.data.viewerId);
+    }
+
+    // The content is in futureLockSeals, which has no rule.
+    match /futureLocks/{lockId} {
+      allow read: if isSelf(resource.data.senderId);
+    }
+
+    // The recipient's copy, which a block takes away unseen by the sender.
+    match /profiles/{uid}/receivedLocks/{lockId} {
+      allow read: if isSelf(uid);
+    }
+
     // The dice's seed is in ludoSeeds, which has no rule, until the game ends.
     match /ludoGames/{gameId} {
       allow read: if isMember() && request.auth.uid in resource.data.playerIds;

@@ -1,10 +1,11 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
 /** The one Metro set-up, for the release root and for the development root alike. */
 module.exports = function createMetroConfig(projectRoot) {
-  const config = getDefaultConfig(projectRoot);
+  // Expo's defaults, plus the ids by which Sentry finds a bundle's source map.
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm');
 

@@ -24,6 +24,10 @@ export default defineConfig({
           expect: { poll: { timeout: 15_000, interval: 25 } },
         },
       },
+      {
+        extends: true,
+        test: { name: 'release', include: ['test/release/*.test.ts'], testTimeout: 90_000 },
+      },
     ],
   },
 });

@@ -10,8 +10,19 @@ module.exports = {
   ...release,
   slug: 'morrow-dev',
   platforms: [...release.platforms, 'web'],
-  ios: { ...release.ios, bundleIdentifier: `${release.ios.bundleIdentifier}.dev` },
+  ios: {
+    ...release.ios,
+    bundleIdentifier: `${release.ios.bundleIdentifier}.dev`,
+    infoPlist: {
+      ...release.ios.infoPlist,
+      NSLocalNetworkUsageDescription: 'Calls reach the other device over the local network.',
+    },
+  },
   android: { ...release.android, package: `${release.android.package}.dev` },
   web: { output: 'single', favicon: '../assets/favicon.png' },
-  plugins: [...release.plugins, '@config-plugins/react-native-webrtc'],
+  plugins: [
+    ...release.plugins.filter((plugin) => plugin !== '@sentry/react-native/expo'),
+    '@config-plugins/react-native-webrtc',
+    './call/withCallService',
+  ],
 };

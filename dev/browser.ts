@@ -2,7 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Refusal } from '@/domain/refusal';
 import type { Adapters } from '@/services/adapters';
+import { expoCipher } from '@/services/futurelock/expoCipher';
 import { LOOPBACK } from './addresses';
+import { createCallTransport } from './call/browser';
+import { browserDatePicker } from './futurelock/browserDatePicker';
 import { BrowserClipEncoder } from './ludo/BrowserClipEncoder';
 import { browserMedia } from './media/browser';
 import { shareText } from './people/shareText';
@@ -19,7 +22,10 @@ export const adapters: Adapters = {
   authPersistence: browserLocalPersistence,
   notificationTray: browserTray,
   connectPushService: localPushService(LOOPBACK, browserTray),
+  callTransport: createCallTransport(),
   shareText,
+  datePicker: browserDatePicker,
+  cipher: expoCipher,
   watchScreenReader,
   ClipEncoder: BrowserClipEncoder,
   async openSystemSettings() {

@@ -7,6 +7,9 @@ const side = Platform.OS === 'web' ? import('./browser') : import('./phone');
 const client = startApp(side.then(({ adapters }) => adapters));
 
 if (Platform.OS === 'web') {
+  // For the console, and for benchmarks that fill the database.
+  Object.assign(globalThis, { morrow: client });
+
   // The browser's address would otherwise take the next member to the last one's screen.
   void client.then(({ sessions }) => {
     let wasSignedIn = false;

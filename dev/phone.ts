@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { Adapters } from '@/services/adapters';
 import { phoneAdapters } from '@/services/phoneAdapters';
 import { LOOPBACK } from './addresses';
+import { createCallTransport } from './call/phone';
 import { phoneMediaStore } from './media/phone';
 import { localPushService } from './push/localPushService';
 import { sharedStandIns } from './standIns';
@@ -13,5 +14,6 @@ export const adapters: Adapters = {
   ...phoneAdapters,
   ...sharedStandIns(host),
   connectPushService: localPushService(host, phoneAdapters.notificationTray),
+  callTransport: createCallTransport(),
   connectMediaStore: phoneMediaStore(host),
 };

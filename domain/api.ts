@@ -41,7 +41,7 @@ export function action<Input, Who extends Access>(
   limit?: RateLimit,
 ) {
   return {
-    answers: <Output = void>(): Action<Input, Output, Who> => ({ access, input, limit }),
+    answers: <Output = void>(): Action<Input, NoInfer<Output>, Who> => ({ access, input, limit }),
   };
 }
 

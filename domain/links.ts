@@ -3,6 +3,7 @@ export const linkTo = {
   conversation: (conversationId: string) => `chat/${conversationId}`,
   discover: () => 'discover',
   profile: (uid: string) => `member/${uid}`,
+  call: () => 'call',
   futureLock: (lockId: string) => `futurelock/${lockId}`,
   ludoGame: (gameId: string) => `ludo/${gameId}`,
 };

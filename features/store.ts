@@ -1,6 +1,8 @@
 import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Storage } from 'redux-persist';
+import { callSlice } from './call/slice';
 import { deviceSlice } from './device/slice';
+import { futureLockSlice } from './futurelock/slice';
 import { ludoSlice } from './ludo/slice';
 import { peopleSlice } from './people/slice';
 import { preferencesSlice } from './preferences/slice';
@@ -11,9 +13,17 @@ export const sessionEnded = createAction('session/ended');
 
 /** Resolves once the stored preferences are in. */
 export async function createStore(storage: Storage) {
-  const reducer = combineSlices(deviceSlice, peopleSlice, ludoSlice, statusSlice, {
-    preferences: persistReducer({ key: 'preferences', storage }, preferencesSlice.reducer),
-  });
+  const reducer = combineSlices(
+    deviceSlice,
+    peopleSlice,
+    ludoSlice,
+    statusSlice,
+    callSlice,
+    futureLockSlice,
+    {
+      preferences: persistReducer({ key: 'preferences', storage }, preferencesSlice.reducer),
+    },
+  );
   const store = configureStore({
     reducer: (state: ReturnType<typeof reducer> | undefined, action) =>
       state && sessionEnded.match(action)

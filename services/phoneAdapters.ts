@@ -2,6 +2,8 @@ import { openSettings } from 'expo-linking';
 import { authPersistence } from '@/lib/authPersistence';
 import { phoneAccountAdapters } from './account/phone';
 import type { Adapters } from './adapters';
+import { expoCipher } from './futurelock/expoCipher';
+import { phoneDatePicker } from './futurelock/phoneDatePicker';
 import { PhoneClipEncoder } from './ludo/PhoneClipEncoder';
 import { phoneMedia } from './media/phoneMedia';
 import { shareText } from './people/shareText';
@@ -14,6 +16,8 @@ export const phoneAdapters = {
   ...phoneMedia,
   authPersistence,
   shareText,
+  datePicker: phoneDatePicker,
+  cipher: expoCipher,
   watchScreenReader,
   notificationTray: phoneTray,
   ClipEncoder: PhoneClipEncoder,

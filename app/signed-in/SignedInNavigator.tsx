@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { Fragment } from 'react';
+import { CallFrame } from '@/components/call/CallFrame';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { areas } from './areas';
 import { linking } from './linking';
@@ -14,12 +15,14 @@ export function SignedInNavigator() {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {areas.map(({ screens }, index) => (
-          <Fragment key={index}>{screens}</Fragment>
-        ))}
-      </Stack.Navigator>
+      <CallFrame>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {areas.map(({ screens }, index) => (
+            <Fragment key={index}>{screens}</Fragment>
+          ))}
+        </Stack.Navigator>
+      </CallFrame>
       <Notifications />
     </NavigationContainer>
   );

@@ -5,6 +5,9 @@ import { createServer } from '@/functions/src/createServer';
 import { takeStep } from '@/functions/src/people/requests';
 import '../emulatorEnvironment';
 import { serverStandIns } from '../functions/standIns';
+import { writeSampleChats } from './chat';
+import { sampleFutureLocks } from './futurelock';
+import { sampleLudo } from './ludo';
 import { SAMPLE_MEMBERS, SAMPLE_PASSWORD } from './members';
 import { postSampleStatuses } from './status';
 
@@ -24,11 +27,20 @@ export async function seedSamples() {
 
   const context = { ...server, now: await server.clock.now() };
   const ana = await findOrCreate(context, 'ana');
-  for (const username of ['ben', 'chika', 'dara'] as const) {
+
+  async function befriendAna(username: keyof typeof SAMPLE_MEMBERS) {
     const friend = await findOrCreate(context, username);
     await takeStep({ ...context, uid: ana }, 'request', friend);
     await takeStep({ ...context, uid: friend }, 'accept', ana);
     await postSampleStatuses({ ...context, uid: friend }, username);
+    return friend;
   }
+  const ben = await befriendAna('ben');
+  const chika = await befriendAna('chika');
+  const dara = await befriendAna('dara');
+
+  await writeSampleChats(context, ana, ben, chika);
+  await sampleFutureLocks(context, ana, ben);
+  await sampleLudo(context, ana, [ben, chika, dara]);
   await seeded.set({});
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,6 +8,7 @@ import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { LOOPBACK } from '@/dev/addresses';
 import { emulatorSettings } from '@/dev/emulators';
+import { nodeCipher } from '@/dev/futurelock/nodeCipher';
 import { nodeMedia } from '@/dev/media/node';
 import { sharedStandIns } from '@/dev/standIns';
 import { foregroundChanged, networkChanged } from '@/features/device/slice';
@@ -17,6 +19,9 @@ import { connectBackend } from '@/services/backend';
 import { auth, db } from './admin';
 import { memoryTray } from './pushTray';
 import { nodeSqlFiles } from './sqlFiles';
+
+// Every listener of a session waits on its one abort signal, which Node takes for a leak.
+setMaxListeners(100);
 
 const scratch = mkdtempSync(join(tmpdir(), 'morrow-'));
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
@@ -49,12 +54,13 @@ export function nodeAdapters(disk) {
     deviceName: 'Test phone',
     secrets: disk.storage,
     notificationTray: memoryTray(),
+    cipher: nodeCipher,
     authPersistence: inMemoryPersistence,
     crashes: { report: (error) => faults.push(error), identify() {} },
   };
 }
 
-function stopLater(stop) {
+export function stopLater(stop) {
   const stopOnce = async () => stoppers.delete(stopOnce) && (await stop());
   stoppers.add(stopOnce);
   return stopOnce;

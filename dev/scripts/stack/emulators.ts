@@ -8,10 +8,14 @@ interface EmulatorOptions {
   dataFolder?: string;
   /** Whether the functions follow changes to their source. */
   watch?: boolean;
+  serverEntry?: string;
 }
 
-export async function startEmulators(logFile: string, { dataFolder, watch }: EmulatorOptions = {}) {
-  await bundleFunctions('dev/functions/index.ts', 'dev/functions/dist/index.js', { watch });
+export async function startEmulators(
+  logFile: string,
+  { dataFolder, watch, serverEntry = 'dev/functions/index.ts' }: EmulatorOptions = {},
+) {
+  await bundleFunctions(serverEntry, 'dev/functions/dist/index.js', { watch });
   await startServer({
     name: 'emulators',
     command: [

@@ -9,14 +9,15 @@ interface StackOptions {
   /** `dev` keeps its data between runs and sweeps every minute. `test` starts empty and does not. */
   use: 'dev' | 'test';
   startApp?: (logFile: string) => Promise<void>;
-  logFile?: string;
+  serverEntry?: string;
 }
 
 /** Starts the emulators, the inbox, the stand-ins and the app. All stop when the script ends. */
-export async function startStack({ use, startApp, logFile = `.data/${use}.log` }: StackOptions) {
+export async function startStack({ use, startApp, serverEntry }: StackOptions) {
   await requireEmulatorTools();
   await requireFreePorts(PORTS);
 
+  const logFile = `.data/${use}.log`;
   const folder = `.data/${use}`;
   if (use === 'test') await rm(folder, { recursive: true, force: true });
   await mkdir(`${folder}/media`, { recursive: true });
@@ -26,7 +27,7 @@ export async function startStack({ use, startApp, logFile = `.data/${use}.log` }
   await Promise.all([
     startEmulators(
       logFile,
-      use === 'dev' ? { dataFolder: `${folder}/emulators`, watch: true } : {},
+      use === 'dev' ? { dataFolder: `${folder}/emulators`, watch: true } : { serverEntry },
     ),
     startInbox(logFile),
     startApp?.(logFile),
