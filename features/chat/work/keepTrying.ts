@@ -1,0 +1,23 @@
+import { Refusal } from '@/domain/refusal';
+import { backoff } from '@/utils/backoff';
+import { selectIsOnline } from '../../device/slice';
+import type { SessionCore } from '../../session/core';
+import { waitForChange } from './waitForChange';
+
+export function requireOnline({ store }: SessionCore): void {
+  if (!selectIsOnline(store.getState())) throw new Refusal('unavailable', "You're offline.");
+}
+
+/** Repeats the work until it succeeds or the session ends. Coming back online cuts a pause short. */
+export async function keepTrying(core: SessionCore, work: () => Promise<unknown>): Promise<void> {
+  let failures = 0;
+  while (!core.signal.aborted) {
+    try {
+      await work();
+      return;
+    } catch (error) {
+      core.reportError(error);
+      failures = (await waitForChange(core, selectIsOnline, backoff(failures))) ? 0 : failures + 1;
+    }
+  }
+}
