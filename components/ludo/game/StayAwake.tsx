@@ -1,0 +1,8 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
+/** Keeps the screen on for as long as it is mounted. */
+export function StayAwake() {
+  // Letting go fails if Android has already ended the activity, and then there is nothing to undo.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}

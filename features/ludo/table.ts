@@ -1,0 +1,97 @@
+import { idSchema } from '@/domain/ids';
+import { ludoApi } from '@/domain/ludo/api';
+import type { Game, Invitation, StartedGame } from '@/domain/ludo/game';
+import type { Play } from '@/domain/ludo/play';
+import { watchGame } from '@/services/ludo/games';
+import { createObservable } from '@/utils/observable';
+import type { SessionCore } from '../session/core';
+import { watchState } from '../watchState';
+import { createPlayback, type Playback } from './playback';
+import type { Scene } from './scene';
+import { selectIsLive } from './slice';
+
+export interface Playing {
+  kind: 'playing';
+  /** As the server has it. The scene may be a step behind, or a move ahead. */
+  game: StartedGame;
+  scene: Scene;
+}
+
+export type TableState =
+  { kind: 'loading' | 'gone' } | { kind: 'inviting'; game: Invitation } | Playing;
+
+/** What the board is waiting for this player to do, if anything. */
+export function askedOf(uid: string, { game, scene }: Playing): Play['awaiting'] | null {
+  const isCurrent = scene.phase === 'waiting' && scene.play.stateNumber === game.stateNumber;
+  return isCurrent && game.state === 'active' && game.turnUserId === uid ? game.awaiting : null;
+}
+
+/** One game as its screen sees it, from the invite to the result. */
+export function createTable(core: SessionCore, gameId: string) {
+  const { uid, call } = core;
+  const { get, set, subscribe } = createObservable<TableState>({ kind: 'loading' });
+  let playback: Playback | undefined;
+
+  function receive(game: Game | null) {
+    if (!game) set({ kind: 'gone' });
+    else if (game.state === 'inviting') set({ kind: 'inviting', game });
+    else if (playback) playback.receive(game);
+    else
+      playback = createPlayback(game, (latest, scene) =>
+        set({ kind: 'playing', game: latest, scene }),
+      );
+  }
+
+  function stateNumberIfAsked(what: Play['awaiting']) {
+    const table = get();
+    return table.kind === 'playing' && askedOf(uid, table) === what ? table.game.stateNumber : null;
+  }
+
+  return {
+    get,
+    subscribe,
+
+    /** Follows the game until the returned function is called. The id may come from a link. */
+    open() {
+      if (!idSchema.isValidSync(gameId)) return receive(null);
+      const following = new AbortController();
+      const scope = { ...core, signal: following.signal };
+      let stopWatching = watchGame(scope, gameId, receive);
+
+      // A player who was dropped can be invited again.
+      watchState(
+        scope,
+        (state) => selectIsLive(state, gameId),
+        (isLive) => {
+          if (!isLive || get().kind !== 'gone') return;
+          stopWatching();
+          stopWatching = watchGame(scope, gameId, receive);
+        },
+      );
+
+      return () => {
+        following.abort();
+        playback?.stop();
+        playback = undefined;
+      };
+    },
+
+    async roll() {
+      const stateNumber = stateNumberIfAsked('roll');
+      if (stateNumber !== null) await call(ludoApi.roll, { gameId, stateNumber });
+    },
+
+    async move(token: number) {
+      const stateNumber = stateNumberIfAsked('move');
+      if (stateNumber === null) return;
+      const sending = call(ludoApi.move, { gameId, stateNumber, token });
+      const takeBack = playback?.anticipate({ kind: 'move', uid, token, n: stateNumber });
+      await sending.catch((error) => {
+        takeBack?.();
+        throw error;
+      });
+    },
+  };
+}
+
+export type Table = ReturnType<typeof createTable>;

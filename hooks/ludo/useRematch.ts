@@ -1,0 +1,23 @@
+import type { StartedGame } from '@/domain/ludo/game';
+import { selectIsLive } from '@/features/ludo/slice';
+import { useAppNavigation } from '../useAppNavigation';
+import { useLiveState } from '../useLiveState';
+import { useToast } from '../useOverlays';
+import { useSession } from '../useSession';
+import { useGameAction } from './useGameAction';
+
+export function useRematch(game: StartedGame) {
+  const { ludo, uid } = useSession();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+  const isOffered = useLiveState((state) => selectIsLive(state, game.rematchId));
+
+  const action = useGameAction(async () => {
+    const { id, hostId, playerIds } = await ludo.rematch(game.id);
+    const isShort = !isOffered && hostId === uid && playerIds.length < game.playerIds.length;
+    if (isShort) toast('Only your connections were invited.');
+    if (navigation.isFocused()) navigation.replace('LudoGame', { gameId: id });
+  });
+
+  return { ...action, isOffered };
+}
