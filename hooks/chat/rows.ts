@@ -70,8 +70,8 @@ function createRow(
 const drawn = new WeakMap<Message, { row: TimelineRow; aboveSentAt?: number }>();
 
 /** A row that looks as it did is the same object as before, so the list does not draw it again. */
-export function toRows(messages: Message[], unread: TimelineState['unread']): TimelineRow[] {
-  return gatherAlbums(messages).map((group, index, groups) => {
+export function toRows({ messages, unread, hasOlder, error }: TimelineState): TimelineRow[] {
+  const rows = gatherAlbums(messages).map((group, index, groups) => {
     const above = groups[index - 1]?.[0];
     const unreadCount = unread && group.some(({ id }) => id === unread.firstId) ? unread.count : 0;
 
@@ -86,6 +86,10 @@ export function toRows(messages: Message[], unread: TimelineState['unread']): Ti
     drawn.set(group[0], { row, aboveSentAt: above?.sentAt });
     return row;
   });
+
+  // The oldest row waits for what comes before it, which may change its height under the reader.
+  const isOldestUnsettled = hasOlder && !error && rows.length > 1 && rows[0]?.unreadCount === 0;
+  return isOldestUnsettled ? rows.slice(1) : rows;
 }
 
 export function indexOfMessage(rows: TimelineRow[], messageId: string | undefined) {

@@ -14,7 +14,7 @@ export function useGroupActions(conversationId: string) {
       const isSure = await confirm({
         title: `Make ${displayName} an admin?`,
         message: "Admins rename the group, and add and remove members. This can't be undone.",
-        confirmLabel: 'Make admin',
+        confirmLabel: 'Promote',
       });
       if (isSure) await attempt(call(chatApi.promoteMember, { conversationId, memberId: uid }));
     },

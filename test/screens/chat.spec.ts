@@ -1,7 +1,9 @@
 import { pairId } from '@/domain/ids';
 import { DAY, HOUR } from '@/domain/time';
 import { field, fillIn, press } from '@/test/support/accountPages';
-import { backdateChat, makeGroup, post, watch } from '@/test/support/chat';
+import { db } from '@/test/support/admin';
+import { makeGroup, post, watch } from '@/test/support/chat';
+import { beginInThePast } from '@/test/support/chatLab/past';
 import {
   bubble,
   chatRow,
@@ -29,7 +31,7 @@ async function friends(...names: string[]) {
   );
   for (const other of others) {
     await connect(ana, other);
-    await backdateChat(pairId(ana.uid, other.uid), Date.now() - 3 * DAY);
+    await beginInThePast(db, [pairId(ana.uid, other.uid)], 3 * DAY);
   }
   return [ana, ...others];
 }

@@ -19,8 +19,9 @@ const drawRow = ({ item }: ListRenderItemInfo<TimelineRow>) => <MessageRow row={
 
 export function MessageList({ startId }: { startId?: string }) {
   const { timeline } = useConversation();
-  const { messages, unread, hasOlder, hasNewer } = useObservable(timeline);
-  const rows = toRows(messages, unread);
+  const state = useObservable(timeline);
+  const { hasOlder, hasNewer } = state;
+  const rows = toRows(state);
   const startIndex = indexOfMessage(rows, startId);
   const { isAtEnd, listProps } = useScrollPosition(rows, hasNewer, startIndex === undefined);
 
