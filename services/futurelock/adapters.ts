@@ -1,0 +1,7 @@
+import type { Cipher } from './cipher';
+import type { DatePicker } from './datePicker';
+
+export interface FutureLockAdapters {
+  cipher: Cipher;
+  datePicker: DatePicker;
+}
