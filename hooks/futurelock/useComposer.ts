@@ -1,0 +1,70 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useForm, useWatch } from 'react-hook-form';
+import { letterSchema } from '@/domain/futurelock/api';
+import { hasContent, type Letter } from '@/domain/futurelock/letter';
+import type { Local, Visual } from '@/domain/media/types';
+import { useMediaPicker } from '../media/useMediaPicker';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAttempt } from '../useAttempt';
+import { useConfirm } from '../useOverlays';
+import { useSession } from '../useSession';
+
+/** What the composer starts from. A draft that has been begun keeps its own recipient. */
+export function useStoredLetter(suggestedId?: string) {
+  const { futureLocks } = useSession();
+  return useQuery({
+    queryKey: ['futurelock', 'draft', suggestedId],
+    async queryFn(): Promise<Letter> {
+      const { id, revision, ...letter } = await futureLocks.drafts.read();
+      return suggestedId && !hasContent(letter) ? { ...letter, recipientId: suggestedId } : letter;
+    },
+    gcTime: 0,
+  });
+}
+
+/** The composer's form. Every change goes into the draft at once. */
+export function useComposer(stored: Letter) {
+  const { attachments, drafts } = useSession().futureLocks;
+  const navigation = useAppNavigation();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const form = useForm<Letter>({ resolver: yupResolver(letterSchema), defaultValues: stored });
+  const letter = useWatch({ control: form.control, compute: (values) => ({ ...values }) });
+
+  const save = () => void attempt(drafts.edit(form.getValues()));
+
+  function change(changes: Partial<Letter>) {
+    form.setValues(changes);
+    for (const name of ['day', 'text'] as const) {
+      if (form.getFieldState(name).invalid) void form.trigger(name);
+    }
+    save();
+  }
+
+  const attaching = useMutation({
+    mutationFn: async (file: Local<Visual>) =>
+      change({ attachment: await attachments.encrypt(file) }),
+  });
+  const picker = useMediaPicker({
+    onPicked: ([file]) => file && attempt(attaching.mutateAsync(file)),
+  });
+
+  async function discard() {
+    if (await confirm({ title: 'Discard this draft?', confirmLabel: 'Discard', danger: true })) {
+      await attempt(drafts.discard().then(navigation.goBack));
+    }
+  }
+
+  return {
+    form,
+    letter,
+    save,
+    change,
+    picker,
+    isAttaching: picker.isPreparing || attaching.isPending,
+    discard,
+  };
+}
+
+export type Composer = ReturnType<typeof useComposer>;

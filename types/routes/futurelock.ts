@@ -1,0 +1,4 @@
+export type FutureLockRoutes = {
+  FutureLockComposer: { recipientId?: string } | undefined;
+  FutureLockDetail: { lockId: string };
+};
