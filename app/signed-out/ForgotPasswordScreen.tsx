@@ -1,6 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
-import { Backdrop } from '@/components/account/Backdrop';
 import { fields } from '@/components/account/fields';
 import { Intro } from '@/components/account/Intro';
 import { ResetLinkSent } from '@/components/account/ResetLinkSent';
@@ -36,7 +35,7 @@ export function ForgotPasswordScreen({
   });
 
   return (
-    <FormScreen backdrop={<Backdrop />} header={<ScreenHeader title="Forgot password" />}>
+    <FormScreen header={<ScreenHeader title="Forgot password" />}>
       {linkSentTo ? (
         <ResetLinkSent contact={linkSentTo} sendCode={sendCode} onDone={navigation.goBack} />
       ) : (

@@ -1,5 +1,4 @@
 import { object } from 'yup';
-import { Backdrop } from '@/components/account/Backdrop';
 import { CodeField } from '@/components/account/CodeField';
 import { ContactText } from '@/components/account/ContactText';
 import { fields } from '@/components/account/fields';
@@ -25,7 +24,7 @@ export function NewPasswordScreen({ route }: SignedOutScreenProps<'NewPassword'>
   });
 
   return (
-    <FormScreen backdrop={<Backdrop />} header={<ScreenHeader title="Choose a new password" />}>
+    <FormScreen header={<ScreenHeader title="Reset password" />}>
       <Intro {...whereToLook(contact)}>
         If <ContactText contact={contact} /> has an account, we sent it a code. A reset signs you
         out on every other device.

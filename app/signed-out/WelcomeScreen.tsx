@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Backdrop } from '@/components/account/Backdrop';
+import { DepartureBanner } from '@/components/account/DepartureBanner';
 import { fields } from '@/components/account/fields';
 import { Submit } from '@/components/account/Submit';
 import { Button, FormField, FormScreen, Logo, Text } from '@/components/ui';
@@ -30,6 +31,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
           Friends, today and tomorrow.
         </Text>
       </View>
+      <DepartureBanner />
       <FormField {...fields.contact} {...field('contact', 'password')} />
       <View>
         <FormField {...fields.password} {...field('password')} />

@@ -26,7 +26,7 @@ export function AppRows() {
         <LinkRow
           icon={SunMoon}
           label="Appearance"
-          value={appearances.find(({ value }) => value === appearance)?.label}
+          description={appearances.find(({ value }) => value === appearance)?.label}
           onPress={() => navigate('Appearance')}
         />
       </RowGroup>

@@ -18,9 +18,11 @@ export function CodeField<Values extends FieldValues>(props: Props<Values>) {
   } = useController({ control, name });
 
   function take(text: string) {
-    const code = readCode(text);
+    // What is typed or pasted after a whole code is the next attempt.
+    const isNextAttempt = value.length === CODE_LENGTH && text.startsWith(value);
+    const code = readCode(isNextAttempt ? text.slice(CODE_LENGTH) : text);
     onChange(code);
-    if (code.length === CODE_LENGTH && code !== value) onSubmitEditing();
+    if (code.length === CODE_LENGTH) onSubmitEditing();
   }
 
   return (

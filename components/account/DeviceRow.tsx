@@ -1,8 +1,9 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useSession } from '@/hooks/useSession';
 import type { SignedInDevice } from '@/services/account/documents';
 import { formatTimeAgo } from '@/utils/dates';
-import { Button, IconDisc, Row } from '../ui';
+import { IconButton, IconDisc, Row } from '../ui';
 
 interface Props {
   device: SignedInDevice;
@@ -14,16 +15,15 @@ export function DeviceRow({ device: { name, lastSeenAt }, onSignOut }: Props) {
   const { clock } = useSession();
   return (
     <Row
-      leading={<IconDisc icon={Smartphone} tone={onSignOut ? 'muted' : 'success'} size={48} />}
+      leading={<IconDisc icon={Smartphone} tone={onSignOut ? 'muted' : 'success'} />}
       title={name}
       subtitle={onSignOut ? `Last opened: ${formatTimeAgo(lastSeenAt, clock.now())}` : 'Active now'}
       actions={
         onSignOut && (
-          <Button
-            label="Sign out"
-            aria-label={`Sign out ${name}`}
-            variant="neutral"
-            size="small"
+          <IconButton
+            icon={LogOut}
+            label={`Sign out ${name}`}
+            variant="dangerSoft"
             onPress={onSignOut}
           />
         )

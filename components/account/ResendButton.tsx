@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { describeError } from '@/domain/refusal';
 import { useCooldown } from '@/hooks/account/useCooldown';
 import { formatDuration } from '@/utils/durations';
-import { Button, useToast } from '../ui';
+import { Button, Text, useToast } from '../ui';
 
 /** Gives a code time to arrive, since each new one voids the last. */
 const COOLDOWN_SECONDS = 30;
@@ -19,15 +19,14 @@ export function ResendButton({ resend }: { resend(): Promise<unknown> }) {
     onError: (error) => toast(describeError(error), 'error'),
   });
 
+  if (secondsLeft > 0) {
+    return (
+      <Text variant="note" tone="muted" className="py-4 text-center">
+        You can ask for a new code in {formatDuration(secondsLeft)}.
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="plain"
-      label={
-        secondsLeft > 0 ? `Send a new code in ${formatDuration(secondsLeft)}` : 'Send a new code'
-      }
-      disabled={secondsLeft > 0}
-      busy={isPending}
-      onPress={() => mutate()}
-    />
+    <Button variant="plain" label="Send a new code" busy={isPending} onPress={() => mutate()} />
   );
 }

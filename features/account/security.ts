@@ -12,7 +12,7 @@ interface Deletion {
 }
 
 /** The changes to an account that take its password or a code. */
-export function createSecurity({ backend }: Runtime, signOut: () => Promise<void>) {
+export function createSecurity({ backend }: Runtime, onDeleted: () => Promise<void>) {
   const { call } = backend;
 
   const prove = async (password: string) =>
@@ -55,7 +55,7 @@ export function createSecurity({ backend }: Runtime, signOut: () => Promise<void
 
     async deleteAccount({ password, ...choices }: Deletion) {
       await call(accountApi.deleteAccount, { proof: await prove(password), ...choices });
-      await signOut();
+      await onDeleted();
     },
   };
 }

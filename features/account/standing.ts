@@ -1,25 +1,26 @@
 import { delay, noop } from 'es-toolkit';
 import { accountApi } from '@/domain/account/api';
+import type { DeviceStanding } from '@/domain/account/device';
 import { whenTurnedAway } from '@/services/account/documents';
 import { backoff } from '@/utils/backoff';
 import { selectIsForeground, selectIsOnline } from '../device/slice';
 import type { SessionCore } from '../session/core';
 import type { AppState } from '../store';
 import { watchState } from '../watchState';
-import type { Doorway } from './doorway';
 
 export const selectIsInUse = (state: AppState) =>
   selectIsOnline(state) && selectIsForeground(state);
 
 /** Ends the session when its device is turned away. Only the server's own word erases anything. */
-export async function followStanding(core: SessionCore, doorway: Doorway): Promise<void> {
+export async function followStanding(
+  core: SessionCore,
+  leave: (standing: Exclude<DeviceStanding, 'admitted'>) => Promise<void>,
+): Promise<void> {
   const { call, deviceId, signal } = core;
   for (let doubts = 0; !signal.aborted; doubts++) {
     await whenTurnedAway(core);
     const standing = await call(accountApi.deviceStanding, { deviceId }).catch(noop);
-    if (standing === 'signedOut' || standing === 'lapsed') {
-      return doorway.leave(core, { erase: standing === 'signedOut' });
-    }
+    if (standing && standing !== 'admitted' && !signal.aborted) return leave(standing);
     await delay(backoff(doubts), { signal }).catch(noop);
   }
 }

@@ -1,7 +1,7 @@
 import type { TextStore } from '@/services/account/adapters';
 import { onTokenLost } from '@/services/account/auth';
+import { createObservable } from '@/utils/observable';
 import type { Runtime } from '../session/core';
-import type { Ending } from '../session/openSession';
 import type { SessionHost } from '../session/sessionHost';
 import { watchState } from '../watchState';
 import { createDoorway } from './doorway';
@@ -10,29 +10,38 @@ import { loadSignIns } from './signIns';
 import { checkInWhenInUse, followStanding, selectIsInUse } from './standing';
 import { createWaysIn } from './waysIn';
 
+/** Why the last session ended. */
+export type Departure = 'chosen' | 'signedOut' | 'lapsed' | 'deleted';
+
 /** Decides who is signed in, for as long as the process lives. */
 export async function startAccount(runtime: Runtime, sessions: SessionHost, storage: TextStore) {
   const { adapters, backend, store, reportError } = runtime;
   const signIns = await loadSignIns(storage, adapters.secrets);
   const doorway = createDoorway(runtime, sessions, signIns);
 
-  async function leave(ending: Ending) {
+  const departure = createObservable<Departure>('chosen');
+  async function leave(reason: Departure) {
     const current = signIns.current();
-    if (current) await doorway.leave(current, ending).catch(reportError);
+    departure.set(reason);
+    if (current) await doorway.leave(current, { erase: reason !== 'lapsed' }).catch(reportError);
   }
-  const signOut = () => leave({ erase: true });
 
   sessions.subscribe(() => {
     const state = sessions.get();
     if (state.kind !== 'signedIn') return;
-    followStanding(state.session, doorway).catch(reportError);
+    followStanding(state.session, leave).catch(reportError);
     checkInWhenInUse(state.session);
   });
   doorway.resume().catch(reportError);
-  onTokenLost(backend, () => void leave({ erase: false }));
+  onTokenLost(backend, () => signIns.current() && void leave('lapsed'));
 
   const always = { store, signal: new AbortController().signal };
   watchState(always, selectIsInUse, (isInUse) => isInUse && doorway.tidyUp());
 
-  return { ...createWaysIn(runtime, doorway), ...createSecurity(runtime, signOut), signOut };
+  return {
+    ...createWaysIn(runtime, doorway),
+    ...createSecurity(runtime, () => leave('deleted')),
+    signOut: () => leave('chosen'),
+    departure,
+  };
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { describeError } from '@/domain/refusal';
 import type { CodeRequest } from '@/features/account/codeRequest';
 import { useAppNavigation } from '../useAppNavigation';
@@ -35,7 +36,10 @@ export function useAccountAction<Input = void>({ run, onDone, placeError }: Acco
         navigation.navigate('Code');
       },
       onError(failure) {
-        if (!handBack(failure)) setError(describeError(failure));
+        if (handBack(failure)) return;
+        // The error shows under the last field, where the keyboard would hide it.
+        Keyboard.dismiss();
+        setError(describeError(failure));
       },
     });
   }

@@ -1,30 +1,34 @@
+import { compact } from 'es-toolkit';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { hasContent } from '@/domain/futurelock/letter';
 import { useClient } from '../useClient';
 import { useConfirm } from '../useOverlays';
 import { useSession } from '../useSession';
 
-function warning(unsent: number): string {
-  if (unsent === 0) return 'Your chats are erased from this device, and return when you sign in.';
-  return unsent === 1
-    ? "1 message hasn't been sent yet. If you sign out now, it is lost."
-    : `${unsent} messages haven't been sent yet. If you sign out now, they are lost.`;
-}
+const ORDINARY = {
+  message: 'This erases your chats, drafts and clips here. Chats return when you sign in.',
+  confirmLabel: 'Sign out',
+};
 
-/** Gives a function that asks, and then signs out. */
+/** Gives a function that asks, with a warning of whatever is unsent, and then signs out. */
 export function useSignOut() {
-  const { account } = useClient();
-  const { chat } = useSession();
+  const { account, reportError } = useClient();
+  const { chat, futureLocks } = useSession();
   const confirm = useConfirm();
 
   return async () => {
-    const unsent = chat.unsentCount.get();
-    const isSure = await confirm({
-      icon: LogOut,
-      title: 'Sign out?',
-      message: warning(unsent),
-      confirmLabel: unsent > 0 ? 'Sign out anyway' : 'Sign out',
-      danger: unsent > 0,
-    });
-    if (isSure) await account.signOut();
+    const hasDraft = await futureLocks.drafts.read().then(hasContent, reportError);
+    const queued = chat.unsentCount.get();
+    const unsent = compact([
+      queued > 0 && `${queued} unsent ${queued === 1 ? 'message' : 'messages'}`,
+      hasDraft === true && 'an unsent FutureLock',
+    ]);
+    const warning = {
+      message: `If you sign out now, you lose ${unsent.join(' and ')}.`,
+      confirmLabel: 'Sign out anyway',
+      danger: true,
+    };
+    const question = unsent.length > 0 ? warning : ORDINARY;
+    if (await confirm({ icon: LogOut, title: 'Sign out?', ...question })) await account.signOut();
   };
 }

@@ -24,9 +24,3 @@ export async function submitSignUp(page: Page, { displayName, username, contact,
   });
   await press(page, 'Continue');
 }
-
-export async function confirmWith(page: Page, name: string) {
-  const dialog = page.getByRole('dialog');
-  await dialog.getByRole('button', { name, exact: true }).click();
-  await dialog.waitFor({ state: 'hidden' });
-}
