@@ -15,6 +15,7 @@ const untranspiled = [
   '@reduxjs',
   'react-redux',
   'immer',
+  '@noble',
 ];
 
 /** Jest only renders the screens as each phone would; Vitest runs everything else. */

@@ -21,6 +21,8 @@ export async function startStack({ use, startApp, serverEntry }: StackOptions) {
   const folder = `.data/${use}`;
   if (use === 'test') await rm(folder, { recursive: true, force: true });
   await mkdir(`${folder}/media`, { recursive: true });
+  // For the tests that look through every stored file.
+  process.env.MEDIA_FOLDER = `${folder}/media`;
   await writeFile(logFile, '');
 
   console.log(`Starting the emulators, which takes about half a minute. The log is ${logFile}.`);
