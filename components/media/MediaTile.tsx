@@ -38,6 +38,8 @@ export function MediaTile({
   const { uri, error, markBroken } = usePicture(media);
   const length = media.kind === 'video' && formatDuration(media.durationSec);
   const label = length ? `Video, ${length}` : error ? 'Photo, not loaded' : 'Photo';
+  // In a grid, a disc would hide most of a video.
+  const sign = length ? !size && Play : error !== null && ImageOff;
 
   return (
     <View
@@ -51,13 +53,14 @@ export function MediaTile({
         onLongPress={onLongPress}
       >
         <Picture media={media} uri={uri} onError={markBroken} />
-        {!onCancel && (length || error) ? (
+        {sign && !onCancel && (
           <View className={disc}>
-            <Icon icon={length ? Play : ImageOff} filled={Boolean(length)} tone="onMedia" />
+            <Icon icon={sign} filled={sign === Play} tone="onMedia" />
           </View>
-        ) : null}
-        {length && (
-          <View className="absolute bottom-2.5 left-2.5 rounded-full bg-scrim/70 px-2 py-0.5">
+        )}
+        {length && !onCancel && (
+          <View className="absolute bottom-2 left-2 flex-row items-center gap-1 rounded-full bg-scrim/70 px-2 py-0.5">
+            {!sign && <Icon icon={Play} filled tone="onMedia" size={10} />}
             <Text
               variant="micro"
               tone="onMedia"

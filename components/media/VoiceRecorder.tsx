@@ -19,7 +19,10 @@ export function VoiceRecorder({ onRecorded }: { onRecorded: (note: Local<Voice>)
     <>
       {needsNoFinger && <View className="size-11" />}
       {phase !== 'idle' && !isExplaining && (
-        <View className="absolute inset-0 justify-center bg-card px-1">
+        <View
+          accessibilityViewIsModal={needsNoFinger}
+          className="absolute inset-0 justify-center bg-card px-1"
+        >
           {phase === 'hint' && <RecorderHint recorder={recorder} />}
           {phase === 'held' && <HeldBar meter={recorder.meter} />}
           {needsNoFinger && <HandsFreeBar recorder={recorder} />}

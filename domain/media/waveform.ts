@@ -3,6 +3,7 @@ import { clamp, range } from 'es-toolkit';
 const STORED_BARS = 48;
 const LOUDEST = 15;
 const SILENCE_DB = -55;
+const QUIETEST_PEAK = 0.3;
 
 /** A microphone's level, in decibels below full scale, as a loudness from 0 to 1. */
 export function loudnessOf(decibels = SILENCE_DB): number {
@@ -17,10 +18,11 @@ function resample(levels: number[], count: number): number[] {
   );
 }
 
+/** A quiet voice fills the height as a loud one does, but near silence stays flat. */
 export function encodeWaveform(levels: number[]): string {
-  return resample(levels, STORED_BARS)
-    .map((level) => Math.round(level * LOUDEST).toString(16))
-    .join('');
+  const bars = resample(levels, STORED_BARS);
+  const peak = Math.max(QUIETEST_PEAK, ...bars);
+  return bars.map((level) => Math.round((level / peak) * LOUDEST).toString(16)).join('');
 }
 
 /** The heights of `count` bars, from 0 to 1. */

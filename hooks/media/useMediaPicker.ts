@@ -4,6 +4,7 @@ import { Refusal } from '@/domain/refusal';
 import {
   captureWithCamera,
   pickFromLibrary,
+  untilPickerHasGone,
   type Picked,
   type Wanted,
 } from '@/services/media/picker';
@@ -11,7 +12,7 @@ import { prepare } from '@/services/media/prepare';
 import { MAX_VIDEO_SEC } from '@/domain/media/limits';
 import { useSession } from '../useSession';
 import { usePermission } from './usePermission';
-import { useShowError } from './useShowError';
+import { useShowError } from '../useShowError';
 
 interface Options extends Partial<Wanted> {
   /** Gets at least one file. Whichever is not sent is the caller's to discard. */
@@ -35,6 +36,7 @@ export function useMediaPicker({
 
   /** One at a time, to spare memory. A refused file does not hold the others back. */
   async function prepareAll(picked: Picked[]) {
+    const gone = untilPickerHasGone();
     const ready: Local<Visual>[] = [];
     for (const file of picked.slice(0, maxCount)) {
       await prepare({ ...adapters, drafts: media.drafts }, file, wanted).then(
@@ -52,6 +54,7 @@ export function useMediaPicker({
       );
       await Promise.all(picked.slice(maxCount).map(({ uri }) => adapters.files.discard(uri)));
     }
+    await gone;
     if (ready.length > 0) onPicked(ready);
   }
 

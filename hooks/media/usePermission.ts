@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { SECOND } from '@/domain/time';
 import { permissions, type PermissionKind } from '@/services/media/permissions';
 import { useAdapters } from '../useClient';
-import { useShowError } from './useShowError';
+import { useShowError } from '../useShowError';
 
 export function usePermission(kind: PermissionKind) {
   const { openSystemSettings } = useAdapters();

@@ -7,7 +7,7 @@ import { voicePlayback } from '@/services/media/voicePlayback';
 import { useAppNavigation } from '../useAppNavigation';
 import { useSession } from '../useSession';
 import { useMediaUri } from './useMediaUri';
-import { useShowError } from './useShowError';
+import { useShowError } from '../useShowError';
 
 export function useVoiceNote(note: Showable<Voice>) {
   const id = idOf(note);

@@ -13,7 +13,7 @@ import { useLiveState } from '../useLiveState';
 import { useObservable } from '../useObservable';
 import { useSession } from '../useSession';
 import { usePermission } from './usePermission';
-import { useShowError } from './useShowError';
+import { useShowError } from '../useShowError';
 
 /** A `stopped` note records no more, and waits to be sent or deleted. */
 type Phase = 'idle' | 'hint' | 'held' | 'handsFree' | 'stopped';

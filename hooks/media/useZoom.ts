@@ -48,13 +48,11 @@ export function useZoom(
   function zoomAt(toScale: number, atX: number, atY: number, smoothly = false) {
     'worklet';
     const growth = toScale / scale.get();
-    const around = (focus: number, offset: number) => focus - (focus - offset) * growth;
-    place(
-      toScale,
-      around(atX - frame.width / 2, x.get()),
-      around(atY - frame.height / 2, y.get()),
-      smoothly,
-    );
+    const focusX = atX - frame.width / 2;
+    const focusY = atY - frame.height / 2;
+    const toX = focusX - (focusX - x.get()) * growth;
+    const toY = focusY - (focusY - y.get()) * growth;
+    place(toScale, toX, toY, smoothly);
   }
 
   const pinch = Gesture.Pinch()

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -5,6 +6,7 @@ import {
   VideoExportPreset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { Local, Visual } from '@/domain/media/types';
 import { Refusal } from '@/domain/refusal';
 
@@ -21,6 +23,9 @@ export interface Wanted {
 
 /** At full quality, an iPhone's recording stays under the size limit for about this long. */
 const FULL_QUALITY_SEC = 45;
+
+/** iOS answers while its picker is still sliding away, and until then it shows no other window. */
+export const untilPickerHasGone = () => delay(Platform.OS === 'ios' ? 600 : 0);
 
 async function filesFrom(picking: Promise<ImagePickerResult>, failure: string): Promise<Picked[]> {
   const { assets } = await picking.catch(() => {

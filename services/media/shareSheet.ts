@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** A file on this device. */
   uri: string;
   contentType: string;

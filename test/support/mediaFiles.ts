@@ -11,7 +11,7 @@ const run = promisify(execFile);
 const folder = mkdtempSync(join(tmpdir(), 'morrow-media-'));
 process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 
-/** Where test photos and videos were taken. */
+/** Where a test video with a location was filmed. */
 export const PLACE = '+48.8584+002.2945/';
 
 export const scratchPath = (extension) => join(folder, `${randomUUID()}.${extension}`);

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { openChat } from './chatPages';
 import { createMember } from './members';
 import { connect } from './people';
 
@@ -29,8 +30,7 @@ export async function twoFriends() {
 }
 
 export async function enterChat(page, { displayName }) {
-  await page.getByRole('button', { name: displayName }).click();
-  await expect(button(page, 'Attach')).toBeVisible();
+  await openChat(page, displayName);
   return page;
 }
 

@@ -18,7 +18,7 @@ export function HeldBar({ meter }: Pick<VoiceRecorderControls, 'meter'>) {
           </Text>
         </View>
         <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2} numberOfLines={1}>
-          or up for hands-free
+          or up to lock
         </Text>
       </View>
     </View>

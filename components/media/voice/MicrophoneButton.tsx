@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { noop } from 'es-toolkit';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Icon, IconButton } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import type { VoiceRecorderControls } from '@/hooks/media/useVoiceRecorder';
 
 const HOLD_MS = 250;

@@ -4,25 +4,23 @@ import { Button, Icon, Text, Touchable } from '@/components/ui';
 import type { VoiceRecorderControls } from '@/hooks/media/useVoiceRecorder';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-const HINT = 'Hold to record, or tap Start';
-
 export function RecorderHint({ recorder }: { recorder: VoiceRecorderControls }) {
-  useAnnouncement(HINT);
+  useAnnouncement('Hold to record, or choose Start.');
   return (
     <View className="flex-row items-center pr-11">
       <Touchable
-        aria-label={`${HINT}. Close hint`}
-        className="min-h-11 flex-1 flex-row items-center gap-2 pl-3 pr-1"
+        aria-label="Close hint"
+        className="min-h-11 flex-1 flex-row items-center gap-2 pl-3"
         onPress={recorder.cancel}
       >
         <Icon icon={X} tone="muted" size={18} />
         <Text
-          variant="caption"
+          variant="note"
           maxFontSizeMultiplier={1.2}
           numberOfLines={2}
-          className="flex-1 text-left"
+          className="flex-1 text-right"
         >
-          {HINT}
+          Hold to record, or
         </Text>
       </Touchable>
       <Button
@@ -30,6 +28,7 @@ export function RecorderHint({ recorder }: { recorder: VoiceRecorderControls }) 
         aria-label="Start recording hands-free"
         variant="plain"
         size="small"
+        className="pl-1.5 pr-3"
         onPress={recorder.startHandsFree}
       />
     </View>

@@ -1,6 +1,6 @@
-import { useToast } from '../useOverlays';
+import { useToast } from './useOverlays';
 import { describeError } from '@/domain/refusal';
-import { useClient } from '../useClient';
+import { useClient } from './useClient';
 
 /** Tells the member of an error, and reports it if it is a fault. */
 export function useShowError() {
