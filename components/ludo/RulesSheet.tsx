@@ -30,7 +30,7 @@ const RULES = [
   },
   {
     icon: ShieldCheck,
-    text: 'Every roll is fixed before the game starts. You can check them all when it ends.',
+    text: 'Nobody can steer the dice. When the game ends, your phone can check every roll.',
   },
 ];
 

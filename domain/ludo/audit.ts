@@ -12,7 +12,7 @@ export interface Witness {
   salt: string;
 }
 
-export interface CheckedRoll {
+interface CheckedRoll {
   /** Counted from 1. */
   number: number;
   uid: string;

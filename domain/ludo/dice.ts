@@ -7,7 +7,7 @@ export const FACES = [1, 2, 3, 4, 5, 6];
 /** The bytes from here up would favour the low faces, as 256 is no multiple of 6. */
 const FAIR_BYTES = 252;
 
-export interface DiceSource {
+interface DiceSource {
   seed: string;
   playerIds: string[];
   /** The random value that each player's phone added. */

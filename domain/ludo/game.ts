@@ -52,8 +52,10 @@ export interface LogPage {
   entries: LogEntry[];
 }
 
-export function fromStored(stored: Game<{ toMillis(): number }>): Game {
-  return { ...stored, deadline: stored.deadline.toMillis() };
+export type StoredGame<Time> = Game<Time> & { expiresAt: Time };
+
+export function fromStored({ expiresAt, ...game }: StoredGame<{ toMillis(): number }>): Game {
+  return { ...game, deadline: game.deadline.toMillis() };
 }
 
 /** Applies an event, logs it, and winds the clock if a new roll or a new player is due. */

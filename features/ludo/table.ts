@@ -17,8 +17,7 @@ export interface Playing {
   scene: Scene;
 }
 
-export type TableState =
-  { kind: 'loading' | 'gone' } | { kind: 'inviting'; game: Invitation } | Playing;
+type TableState = { kind: 'loading' | 'gone' } | { kind: 'inviting'; game: Invitation } | Playing;
 
 /** What the board is waiting for this player to do, if anything. */
 export function askedOf(uid: string, { game, scene }: Playing): Play['awaiting'] | null {

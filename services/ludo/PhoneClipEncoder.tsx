@@ -40,7 +40,10 @@ export function PhoneClipEncoder({ job }: { job: ClipJob }) {
       signal: mounted.signal,
       async onFrame({ frameIndex }) {
         const uri = frames[frameIndex];
-        if (uri && uri !== frames[frameIndex - 1]) await show(uri);
+        if (!uri || uri === frames[frameIndex - 1]) return;
+        await show(uri);
+        // A picture is reported as it is handed to its view, a frame before it reaches the screen.
+        await new Promise(requestAnimationFrame);
       },
       onProgress: ({ framesEncoded }) => onProgress(framesEncoded / frames.length),
     }).then(

@@ -10,7 +10,14 @@ import {
   type FirestoreError,
   type Timestamp,
 } from 'firebase/firestore';
-import { ENDED_STATES, fromStored, LIVE_STATES, type Game, type LogPage } from '@/domain/ludo/game';
+import {
+  ENDED_STATES,
+  fromStored,
+  LIVE_STATES,
+  type Game,
+  type LogPage,
+  type StoredGame,
+} from '@/domain/ludo/game';
 import { notOpen } from '@/domain/ludo/refusals';
 import { unreachable } from '@/domain/refusal';
 import { isRefusedByRules, typedCollection } from '../collection';
@@ -24,7 +31,8 @@ interface Reader {
   signal: AbortSignal;
 }
 
-const games = ({ firestore }: Reader) => typedCollection<Game<Timestamp>>(firestore, 'ludoGames');
+const games = ({ firestore }: Reader) =>
+  typedCollection<StoredGame<Timestamp>>(firestore, 'ludoGames');
 
 function ownGames(reader: Reader, states: string[]) {
   return query(

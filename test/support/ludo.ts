@@ -48,8 +48,8 @@ export async function startedGame(mode, players, seed = 'a fixed seed') {
   return gameId;
 }
 
-export async function playUntil(gameId: string, until?, choose?) {
-  return fastForward(await serverContext(), gameId, until, choose);
+export async function playUntil(gameId: string, until?) {
+  return fastForward(await serverContext(), gameId, until);
 }
 
 /** How many different moves the player of this step had. With more than one, they must pick. */

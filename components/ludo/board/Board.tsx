@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { isSameToken, type Move } from '@/domain/ludo/moves';
-import { cornerOf, seatOf } from '@/domain/ludo/play';
+import { seatOf } from '@/domain/ludo/play';
 import type { Scene } from '@/features/ludo/scene';
 import { BoardArt } from './BoardArt';
 import { BOARD_SPAN, pointOf } from './geometry';

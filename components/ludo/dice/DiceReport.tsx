@@ -35,8 +35,8 @@ export function DiceReport({ game, audit }: { game: StartedGame; audit: Audit })
         </Text>
         <Text variant="note" tone="muted">
           Before a game, Morrow picks a secret seed and shows your phone its seal. Each
-          player&apos;s phone then adds a random value. Together they fix every roll, so no roll can
-          be chosen or changed. The seed is revealed when the game ends.
+          player&apos;s phone then adds a random value. Together they decide every roll, so no roll
+          can be chosen or changed. The seed is revealed when the game ends.
         </Text>
         <Button
           label="Copy the proof"

@@ -4,12 +4,16 @@ import {
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
-import { fromStored, type Game, type LogPage, type StartedGame } from '@/domain/ludo/game';
+import {
+  fromStored,
+  type Game,
+  type LogPage,
+  type StartedGame,
+  type StoredGame,
+} from '@/domain/ludo/game';
 import { DAY } from '@/domain/time';
 import { typedCollection } from '../core/collection';
 import type { Context } from '../core/server';
-
-type Expiring<Data> = Data & { expiresAt: Timestamp };
 
 const KEPT_FOR = 90 * DAY;
 
@@ -18,12 +22,12 @@ const LONGEST_LOG = 24;
 /** What stays is enough for a board that is a few events behind to play them. */
 const SHORTEST_LOG = 8;
 
-export const games = (db: Firestore) => typedCollection<Expiring<Game<Timestamp>>>(db, 'ludoGames');
+export const games = (db: Firestore) => typedCollection<StoredGame<Timestamp>>(db, 'ludoGames');
 
 export const seeds = (db: Firestore) => typedCollection<{ seed: string }>(db, 'ludoSeeds');
 
 export const logPages = (db: Firestore, gameId: string) =>
-  typedCollection<Expiring<LogPage>>(db, `ludoGames/${gameId}/logPages`);
+  typedCollection<LogPage & { expiresAt: Timestamp }>(db, `ludoGames/${gameId}/logPages`);
 
 /** A game that is not over, with its secret seed. Both come in one trip to the database. */
 export async function readLiveGame({ db }: Context, transaction: Transaction, id: string) {
@@ -32,7 +36,10 @@ export async function readLiveGame({ db }: Context, transaction: Transaction, id
     seeds(db).doc(id),
   );
   if (!game?.exists || !secret?.exists) return undefined;
-  return { game: fromStored(game.data() as Game<Timestamp>), seed: secret.get('seed') as string };
+  return {
+    game: fromStored(game.data() as StoredGame<Timestamp>),
+    seed: secret.get('seed') as string,
+  };
 }
 
 function withShortLog(context: Context, transaction: Transaction, game: StartedGame): StartedGame {
