@@ -1,6 +1,4 @@
 import { pairId } from '@/domain/ids';
-import { handleOf } from '@/domain/people/person';
-import { usePerson } from '@/hooks/people/usePerson';
 import { useRelation } from '@/hooks/people/useRelation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
@@ -10,14 +8,13 @@ import { RelationButtons } from './RelationButtons';
 export function RelationRow({ uid }: { uid: string }) {
   const { uid: self } = useSession();
   const navigation = useAppNavigation();
-  const handle = handleOf(usePerson(uid));
   const { kind } = useRelation(uid);
   const openChat = () => navigation.navigate('Conversation', { conversationId: pairId(self, uid) });
 
   return (
     <PersonRow
       uid={uid}
-      subtitle={kind === 'sent' && handle ? `${handle} · Request sent` : handle}
+      note={kind === 'sent' ? 'Request sent' : undefined}
       actions={<RelationButtons uid={uid} size="small" onMessage={openChat} />}
     />
   );

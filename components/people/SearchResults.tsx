@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState, ErrorState, SkeletonRows } from '@/components/ui';
-import { MIN_SEARCH_LENGTH } from '@/domain/people/search';
+import { MAX_MATCHES, MIN_SEARCH_LENGTH } from '@/domain/people/search';
 import { describeError } from '@/domain/refusal';
 import { usePeopleSearch } from '@/hooks/people/usePeopleSearch';
 import { PeopleList } from './PeopleList';
@@ -16,9 +16,13 @@ export function SearchResults({ text }: { text: string }) {
   if (error) return <ErrorState message={describeError(error)} onRetry={retry} />;
   if (isSearching) return <SkeletonRows count={3} />;
 
+  // The searcher may have been one of the matches.
+  const isCutShort = uids.length >= MAX_MATCHES - 1;
   return (
     <PeopleList
-      sections={[{ uids }]}
+      sections={[
+        { title: isCutShort ? 'Many people match. Type more to narrow it down.' : undefined, uids },
+      ]}
       renderRow={(uid) => <RelationRow uid={uid} />}
       empty={
         <EmptyState

@@ -5,6 +5,9 @@ import type { Person } from './person';
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 60;
 
+/** With the holder of the exact username, still within the 30 values of an `in` filter. */
+export const MAX_MATCHES = 25;
+
 /** A whole username. A longer word is indexed, and searched, by this much of its start. */
 const MAX_PREFIX_LENGTH = 20;
 const MAX_SEARCH_WORDS = 8;

@@ -19,6 +19,8 @@ export interface Notice {
   body: string;
   /** The path that a tap opens, from `linkTo`. */
   link: string;
+  /** Sounds like an incoming call. */
+  rings?: boolean;
 }
 
 export type PushContent = { kind: 'show'; notice: Notice } | { kind: 'withdraw'; noticeId: string };

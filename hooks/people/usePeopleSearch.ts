@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { delay, difference } from 'es-toolkit';
 import { peopleApi } from '@/domain/people/api';
@@ -22,7 +23,8 @@ export function usePeopleSearch(text: string) {
       people.learn(found);
       return found.map(({ uid }) => uid);
     },
-    enabled: isLongEnough,
+    // Coming back to the screen asks again.
+    enabled: useIsFocused() && isLongEnough,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -5,6 +5,11 @@ import type { NotificationTray } from './notificationTray';
 
 const HAS_ASKED = 'notifications.hasAsked';
 
+const RINGING_CHANNEL = 'ringing';
+
+/** Bundled by the plugin in app.json. */
+const RING_SOUND = 'ring.wav';
+
 // A notice reaches the tray only once the app has decided that it should show.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,16 +25,18 @@ function noticeIn({ request }: Notifications.Notification) {
 }
 
 /** Android lets a member tune each kind, and shows no prompt until there is a channel. */
-function createChannels() {
-  const importance = Notifications.AndroidImportance.HIGH;
-  return Promise.all(
-    NOTICE_KINDS.map((kind) =>
-      Notifications.setNotificationChannelAsync(kind, {
-        name: NOTICE_KIND_NAMES[kind],
-        importance,
-      }),
-    ),
-  );
+async function createChannels(): Promise<void> {
+  const { HIGH, MAX } = Notifications.AndroidImportance;
+  for (const kind of NOTICE_KINDS) {
+    const name = NOTICE_KIND_NAMES[kind];
+    await Notifications.setNotificationChannelAsync(kind, { name, importance: HIGH });
+  }
+  await Notifications.setNotificationChannelAsync(RINGING_CHANNEL, {
+    name: 'Incoming calls',
+    importance: MAX,
+    sound: RING_SOUND,
+    vibrationPattern: [0, 1000, 1000, 1000],
+  });
 }
 
 async function ask(): Promise<void> {
@@ -48,11 +55,11 @@ export const phoneTray: NotificationTray = {
     await createChannels();
     if (!(await AsyncStorage.getItem(HAS_ASKED))) await ask();
   },
-  async show({ kind, id, title, body, link }) {
+  async show({ kind, id, title, body, link, rings }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { link } },
-      trigger: { channelId: kind },
+      content: { title, body, sound: rings ? RING_SOUND : true, data: { link } },
+      trigger: { channelId: rings ? RINGING_CHANNEL : kind },
     });
   },
   async dismiss(matches) {

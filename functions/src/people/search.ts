@@ -1,13 +1,10 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { toPerson, type Person } from '@/domain/people/person';
-import { asUsername, searchKeysFor } from '@/domain/people/search';
+import { asUsername, MAX_MATCHES, searchKeysFor } from '@/domain/people/search';
 import { foldForSearch } from '@/domain/text';
 import type { ActorContext } from './connections';
 import { blocks, profiles, type SearchableProfile } from './documents';
-
-/** With the holder of the exact username, still within the 30 values of an `in` filter. */
-const MAX_MATCHES = 25;
 
 /** Those of `uids` who are on either side of a block with the searcher. */
 async function hiddenAmong({ db, uid }: ActorContext, uids: string[]): Promise<string[]> {
