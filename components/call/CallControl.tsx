@@ -6,8 +6,11 @@ import { useColors } from '@/hooks/useColors';
 const discs = {
   plain: 'h-14 w-14 bg-call-control',
   accept: 'h-16 w-16 bg-success-fill',
-  end: 'h-16 w-16 rotate-[135deg] bg-danger-fill',
+  end: 'h-16 w-16 bg-danger-fill',
+  close: 'h-16 w-16 bg-call-control',
 };
+
+const putDown = { transform: [{ rotate: '135deg' }] };
 
 interface Props {
   icon: keyof typeof Ionicons.glyphMap;
@@ -37,7 +40,12 @@ export function CallControl({ icon, label, variant = 'plain', isOn, ...press }: 
           isOn && 'bg-on-media',
         )}
       >
-        <Ionicons name={icon} size={26} color={isOn ? colors.call : colors.onMedia} />
+        <Ionicons
+          name={icon}
+          size={26}
+          color={isOn ? colors.call : colors.onMedia}
+          style={variant === 'end' && putDown}
+        />
       </View>
       {/* Four captions share a narrow phone's width. */}
       <Text variant="micro" tone="onMedia" maxFontSizeMultiplier={1.35} className="text-center">

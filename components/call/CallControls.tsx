@@ -11,7 +11,7 @@ export function CallControls({ phase, controls }: Pick<CurrentCall, 'phase' | 'c
   const hasEnded = isOver(phase);
 
   return (
-    <View className="items-center gap-2">
+    <View className="items-center gap-4">
       <View className="w-full flex-row justify-center">
         <CallControl
           icon="mic-off"
@@ -35,12 +35,11 @@ export function CallControls({ phase, controls }: Pick<CurrentCall, 'phase' | 'c
           onPress={() => setControls({ facing: facing === 'front' ? 'back' : 'front' })}
         />
       </View>
-      <CallControl
-        icon="call"
-        label={hasEnded ? 'Close' : 'Hang up'}
-        variant="end"
-        onPress={leave}
-      />
+      {hasEnded ? (
+        <CallControl icon="close" label="Close" variant="close" onPress={leave} />
+      ) : (
+        <CallControl icon="call" label="Hang up" variant="end" onPress={leave} />
+      )}
     </View>
   );
 }

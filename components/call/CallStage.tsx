@@ -12,7 +12,7 @@ interface Props extends PropsWithChildren {
 
 export function CallStage({ picture, footer, children }: Props) {
   const { call } = useColors();
-  const shade = `${call}D9`;
+  const shade = `${call}B3`;
   const clear = `${call}00`;
 
   return (
@@ -21,9 +21,14 @@ export function CallStage({ picture, footer, children }: Props) {
         <View className="absolute inset-0">
           {picture}
           <LinearGradient
-            colors={[shade, clear, clear, shade]}
-            locations={[0.04, 0.28, 0.58, 0.88]}
-            style={StyleSheet.absoluteFill}
+            colors={[shade, clear]}
+            locations={[0.3, 1]}
+            style={styles.behindHeading}
+          />
+          <LinearGradient
+            colors={[clear, shade]}
+            locations={[0, 0.45]}
+            style={styles.behindFooter}
           />
         </View>
       ) : null}
@@ -36,3 +41,8 @@ export function CallStage({ picture, footer, children }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  behindHeading: { position: 'absolute', top: 0, width: '100%', height: 220 },
+  behindFooter: { position: 'absolute', bottom: 0, width: '100%', height: 320 },
+});

@@ -9,6 +9,8 @@ type PeerSignal = { description: RTCSessionDescriptionInit } | { candidate: RTCI
 
 /** A link that is down for this long is not coming back by the same route. */
 const RESTART_AFTER = 4 * SECOND;
+/** A description and its candidates come within milliseconds, and each signal costs a write. */
+const GATHER_TIME = 10;
 
 /**
  * One end of a WebRTC connection. Sound and picture are both negotiated at the start, with no
@@ -24,11 +26,17 @@ export function openPeer(
   const inTurn = oneAtATime();
   let isClosed = false;
 
-  const post = (signal: PeerSignal) => isClosed || send(JSON.stringify(signal));
+  const unsent: PeerSignal[] = [];
+  const sendSoon = debounce(() => isClosed || send(JSON.stringify(unsent.splice(0))), GATHER_TIME);
+  function post(signal: PeerSignal) {
+    unsent.push(signal);
+    sendSoon();
+  }
+
   const step = (work: () => Promise<unknown>) =>
     inTurn(async () => isClosed || work()).catch((error) => isClosed || onError(error));
 
-  // It is sent first, so that no candidate gets ahead of it.
+  // It is posted first, so that no candidate gets ahead of it.
   function describe(description: RTCSessionDescriptionInit) {
     post({ description });
     return peer.setLocalDescription(description);
@@ -60,7 +68,11 @@ export function openPeer(
   }
 
   peer.ontrack = ({ track }) => isClosed || onTrack(track);
-  peer.onicecandidate = ({ candidate }) => candidate && post({ candidate: candidate.toJSON() });
+  peer.onicecandidate = ({ candidate }) => {
+    // Nothing can connect to an active TCP candidate.
+    if (!candidate || candidate.candidate.includes('tcptype active')) return;
+    post({ candidate: candidate.toJSON() });
+  };
   peer.onconnectionstatechange = () => {
     if (isClosed) return;
     onLink(peer.connectionState === 'connected');
@@ -74,7 +86,10 @@ export function openPeer(
   }
 
   return {
-    receive: (signal: string) => void step(() => receive(JSON.parse(signal))),
+    receive: (batch: string) =>
+      void step(async () => {
+        for (const signal of JSON.parse(batch)) await receive(signal);
+      }),
     async setTrack(kind: TrackKind, track: MediaStreamTrack | null) {
       outgoing.set(kind, track);
       await step(attachTracks);

@@ -57,6 +57,7 @@ export function webRtcTransport({ Picture, release, startSound }: Host): CallTra
         await peer.setTrack('audio', track);
       },
       async setCamera(facing) {
+        pictures.self.set(null);
         const stream = await camera.open(
           facing && { video: { ...PICTURE, facingMode: FACING_MODES[facing] } },
         );
@@ -64,6 +65,8 @@ export function webRtcTransport({ Picture, release, startSound }: Host): CallTra
         await peer.setTrack('video', stream?.getTracks()[0] ?? null);
       },
       close() {
+        const received = pictures.peer.get();
+        if (received) release(received);
         pictures.self.set(null);
         pictures.peer.set(null);
         peer.close();

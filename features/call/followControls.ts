@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { Presence } from '@/domain/call/signals';
 import { Refusal } from '@/domain/refusal';
 import type { CallConnection } from '@/services/call/callTransport';
@@ -16,6 +17,11 @@ function selectCamera(state: AppState) {
   return controls?.isCameraOn && selectIsForeground(state) ? controls.facing : null;
 }
 
+const selectPresence = createSelector(
+  [selectIsMuted, (state: AppState) => selectCamera(state) !== null],
+  (isMuted, isCameraOn) => ({ isMuted, isCameraOn }),
+);
+
 interface Listeners {
   onPresence(presence: Presence): void;
   onError(error: unknown): void;
@@ -29,23 +35,16 @@ export function followControls(
 ): void {
   const { store, signal } = scope;
 
-  function announce() {
-    const state = store.getState();
-    if (!selectCall(state)) return;
-    onPresence({ isMuted: selectIsMuted(state), isCameraOn: selectCamera(state) !== null });
-  }
-
+  watchState(scope, selectPresence, onPresence);
   watchState(scope, selectIsSpeakerOn, (isOn) => connection.setSpeakerOn(isOn));
 
   watchState(scope, selectIsMuted, (isMuted) => {
-    announce();
     connection
       .setMicrophoneOn(!isMuted)
       .catch(() => onError(new Refusal('unavailable', "The microphone isn't available.")));
   });
 
   watchState(scope, selectCamera, (facing) => {
-    announce();
     connection.setCamera(facing).catch(() => {
       if (signal.aborted) return;
       store.dispatch(controlsChanged({ isCameraOn: false, facing: 'front' }));

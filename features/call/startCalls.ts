@@ -19,10 +19,8 @@ import {
 /** How long the screen tells why a call ended. */
 const LINGER = 3 * SECOND;
 
-export type Calls = ReturnType<typeof serveCalls>;
-
 /** Gives nothing where no transport was handed in. */
-export function startCalls(core: SessionCore): Calls | undefined {
+export function startCalls(core: SessionCore) {
   const { callTransport } = core.adapters;
   return callTransport && serveCalls(core, callTransport);
 }
@@ -87,8 +85,9 @@ function serveCalls(core: SessionCore, transport: CallTransport) {
     accept: () => void running?.accept(),
     /** Cancels, declines or hangs up, and clears the screen at once. */
     leave(): void {
-      close();
       running?.end('ended');
+      // A call that was waiting may be ringing by now.
+      if (!running) close();
     },
     setControls: (change: Partial<Controls>) => void store.dispatch(controlsChanged(change)),
     setMinimised: (isMinimised: boolean) => void store.dispatch(callChanged({ isMinimised })),

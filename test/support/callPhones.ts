@@ -1,6 +1,7 @@
-import { expect } from 'vitest';
+import { strictEqual } from 'node:assert';
 import { selectCall } from '@/features/call/slice';
 import { openPhone } from './client';
+import { eventually } from './eventually';
 
 /** Carries no media. It links up by an offer and an answer, and keeps what it is told. */
 function recordingTransport(lacks?: 'microphone' | 'camera') {
@@ -42,7 +43,7 @@ export async function openCallPhone(member, { lacks } = {}) {
     ends: callTransport.ends,
     shown,
     /** With no phase, waits until the phone shows no call. */
-    reaches: (phase?: string) => expect.poll(() => shown()?.phase).toBe(phase),
+    reaches: (phase?: string) => eventually(async () => strictEqual(shown()?.phase, phase)),
   };
 }
 

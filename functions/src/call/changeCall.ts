@@ -24,6 +24,17 @@ export function writeCall(context: Context, transaction: Transaction, call: Call
   });
 }
 
+/**
+ * Inside the transaction, this would make a hang-up wait for every signal still being written. By
+ * now the rules refuse those, and the call's last timer repeats this if it fails.
+ */
+async function eraseSignals({ db }: Context, callId: string): Promise<void> {
+  const { docs } = await signalsOf(db, callId).select().get();
+  const batch = db.batch();
+  for (const { ref } of docs) batch.delete(ref);
+  await batch.commit();
+}
+
 /** Runs an event through the machine. Gives the call afterwards, or null if there is none. */
 export async function changeCall(
   context: Context,
@@ -36,16 +47,13 @@ export async function changeCall(
     if (!stored) return null;
     const before = toCall(stored);
     const after = advanceCall(before, event, now);
-    if (after === before) return { before, after };
-
-    if (after.state === 'ended') {
-      const signals = await transaction.get(signalsOf(db, id).select());
-      signals.forEach(({ ref }) => transaction.delete(ref));
-    }
-    writeCall(context, transaction, after);
+    if (after !== before) writeCall(context, transaction, after);
     return { before, after };
   });
   if (!change) return null;
-  await tellCallee(context, change);
+  await Promise.all([
+    tellCallee(context, change),
+    change.after.outcome && eraseSignals(context, id),
+  ]);
   return change.after;
 }

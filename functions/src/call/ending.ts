@@ -14,8 +14,8 @@ export async function endBlockedCall(context: Context, change: BlockChange): Pro
 
 export function eraseCalls(context: Context, uid: string): Promise<void> {
   const all = callLogs(context.db).where('memberIds', 'array-contains', uid);
-  return forEachDocument(all, async (each) => {
-    if (each.data().state !== 'ended') await changeCall(context, each.id, { kind: 'leave', uid });
-    await each.ref.delete();
+  return forEachDocument(all, async ({ id, ref }) => {
+    await changeCall(context, id, { kind: 'leave', uid });
+    await ref.delete();
   });
 }

@@ -23,7 +23,7 @@ const stopRinging = (context: Context, call: CallRecord) =>
 
 async function ring(context: Context, call: CallRecord) {
   const body = `Incoming ${call.kind} call`;
-  await tell(context, call, { id: ringingId(call), body, link: linkTo.call() });
+  await tell(context, call, { id: ringingId(call), body, link: linkTo.call(), rings: true });
   // A quick answer's withdrawal may have overtaken the notice.
   const latest = await callLogs(context.db).doc(call.id).get();
   if (latest.data()?.state !== 'ringing') await stopRinging(context, call);

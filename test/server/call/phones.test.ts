@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { SECOND } from '@/domain/time';
 import { call as callArea } from '@/functions/src/call';
 import { serverContext } from '@/test/support/admin';
@@ -7,8 +7,10 @@ import { openCallPhone, talk } from '@/test/support/callPhones';
 import { callsOf, createCircle, outcomesOf, signalsIn } from '@/test/support/callRecords';
 import { openPhone, stopClients } from '@/test/support/client';
 import { moveClock, moveClockTo } from '@/test/support/clock';
+import { eventually } from '@/test/support/eventually';
 
 afterEach(stopClients);
+afterEach(() => vi.useRealTimers());
 
 const openCircle = async (...names) =>
   Promise.all((await createCircle(...names)).map((member) => openCallPhone(member)));
@@ -59,6 +61,29 @@ test('signals arrive once and in order, through a drop and past the last slot', 
   await expect.poll(() => received).toEqual(['offer', 'linked', ...sent]);
   await ana.reaches('connected');
   expect(await outcomesOf(ana)).toEqual([null]);
+});
+
+test('a linked end keeps giving signs of life, and gives up by itself once cut off', async () => {
+  const [ana, ben] = await openCircle('Ana', 'Ben');
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  await talk(ana, ben);
+  const [call] = await callsOf(ana);
+  const lastPulse = async () =>
+    (await signalsIn(call))
+      .find(({ kind, authorId }) => kind === 'pulse' && authorId === ana.uid)
+      .at.toMillis();
+  const first = await eventually(lastPulse);
+  vi.advanceTimersByTime(10 * SECOND).useRealTimers();
+  await expect.poll(lastPulse).toBeGreaterThan(first);
+
+  ana.setOnline(false);
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  ana.ends[0].onLink(false);
+  vi.advanceTimersByTime(30 * SECOND);
+  expect(ana.shown().phase).toBe('reconnecting');
+  vi.advanceTimersByTime(5 * SECOND).useRealTimers();
+  expect(ana.ends).toMatchObject([{ isClosed: true }]);
+  await ben.reaches('failed');
 });
 
 test('two who call each other at once get one call, each with the camera that they chose', async () => {

@@ -35,7 +35,9 @@ test('a call rings, is answered and leaves one line, though every step comes twi
 
   const call = await place(ana, ben);
   expect(await place(ana, ben, call.id)).toEqual(call);
-  expect(await inbox.notices()).toMatchObject([{ title: 'Ana', body: 'Incoming video call' }]);
+  expect(await inbox.notices()).toMatchObject([
+    { title: 'Ana', body: 'Incoming video call', rings: true },
+  ]);
 
   const { answeredAt } = await answer(ben, call);
   await answer(ben, call);

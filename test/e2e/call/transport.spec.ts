@@ -1,0 +1,3 @@
+import { transportContract } from '@/test/contracts/callTransport';
+
+transportContract('the WebRTC stand-in', '@/dev/call/browser');
