@@ -3,7 +3,7 @@ import { signOutOtherDevices } from '@/functions/src/account/devices';
 import { field, fillIn, press, submitSignIn, submitSignUp } from '@/test/support/accountPages';
 import { choose } from '@/test/support/chatPages';
 import { serverContext } from '@/test/support/admin';
-import { goOffline, test } from '@/test/support/fixture';
+import { goOffline, goOnline, test } from '@/test/support/fixture';
 import { waitForCode } from '@/test/support/inbox';
 import { codeOtherThan, createMember, newDetails, newPhoneNumber } from '@/test/support/members';
 import { picture } from '@/test/support/screens';

@@ -15,6 +15,9 @@ import { createMember } from '@/test/support/members';
 
 afterEach(stopClients);
 
+/** These pass through every area, on an emulator that slows as it fills. */
+const LONG = { timeout: 2 * MINUTE };
+
 /** Where docs/account.md says that a deleted member's uid stays. */
 const KEPT = [
   'conversations',
@@ -48,46 +51,55 @@ const namesOf = ({ username, displayName, contact }) => [username, displayName, 
 const tracesOf = (member) => documentsHolding([member.uid, ...namesOf(member)]);
 const holding = (documents, trace) => documents.filter(({ text }) => text.includes(trace));
 
-test('deletion leaves, in the whole database and media store, only what the docs say', async () => {
-  const { member, friend, other, device, ...made } = await createBusyMember();
-  expect(collectionsOf(await tracesOf(member))).toEqual(
-    expect.arrayContaining([...KEPT, ...ERASED]),
-  );
-  expect(await filesFrom(member)).toHaveLength(4);
+test(
+  'deletion leaves, in the whole database and media store, only what the docs say',
+  LONG,
+  async () => {
+    const { member, friend, other, device, ...made } = await createBusyMember();
+    expect(collectionsOf(await tracesOf(member))).toEqual(
+      expect.arrayContaining([...KEPT, ...ERASED]),
+    );
+    expect(await filesFrom(member)).toHaveLength(4);
 
-  const { proof } = await passwordHolder(member);
-  const remove = (confirmation) =>
-    device.call(accountApi.deleteAccount, { proof, confirmation, eraseMessages: false });
-  await expect(remove('delete')).rejects.toMatchObject({ field: 'confirmation' });
-  await remove('DELETE');
-  await expect(device.call(accountApi.checkIn, {})).rejects.toMatchObject({
-    code: 'unauthenticated',
-  });
-  await dueTimersRun();
+    const { proof } = await passwordHolder(member);
+    const remove = (confirmation) =>
+      device.call(accountApi.deleteAccount, { proof, confirmation, eraseMessages: false });
+    await expect(remove('delete')).rejects.toMatchObject({ field: 'confirmation' });
+    await remove('DELETE');
+    await expect(device.call(accountApi.checkIn, {})).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+    const hasProfile = async () => (await db.doc(`profiles/${member.uid}`).get()).exists;
+    await expect.poll(hasProfile, LONG).toBe(false);
+    await dueTimersRun();
 
-  const left = await tracesOf(member);
-  const pathsIn = (wanted) =>
-    left.filter(({ collection }) => collection === wanted).map(({ path }) => path);
-  expect(collectionsOf(left)).toEqual([...KEPT, 'erasures'].sort());
-  expect(namesOf(member).flatMap((name) => holding(left, name))).toEqual([]);
-  expect(pathsIn('conversations')).not.toContain(`conversations/${made.groupId}`);
-  expect(pathsIn('conversations/receipts').sort()).toEqual(
-    [friend, other]
-      .map(({ uid }) => `conversations/${pairId(uid, member.uid)}/receipts/${uid}`)
-      .sort(),
-  );
-  expect(pathsIn('futureLocks')).toEqual([`futureLocks/${made.deliveredLock.id}`]);
-  expect(pathsIn('futureLockSeals')).toEqual([`futureLockSeals/${made.deliveredLock.id}`]);
-  expect(holding(left, made.words)).toHaveLength(2);
-  expect(await filesFrom(member)).toEqual([made.sentPhotoKey]);
-  await expect(auth.getUser(member.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    const left = await tracesOf(member);
+    const pathsIn = (wanted) =>
+      left.filter(({ collection }) => collection === wanted).map(({ path }) => path);
+    expect(collectionsOf(left)).toEqual([...KEPT, 'erasures'].sort());
+    expect(namesOf(member).flatMap((name) => holding(left, name))).toEqual([]);
+    expect(pathsIn('conversations')).not.toContain(`conversations/${made.groupId}`);
+    expect(pathsIn('conversations/receipts').sort()).toEqual(
+      [friend, other]
+        .map(({ uid }) => `conversations/${pairId(uid, member.uid)}/receipts/${uid}`)
+        .sort(),
+    );
+    expect(pathsIn('futureLocks')).toEqual([`futureLocks/${made.deliveredLock.id}`]);
+    expect(pathsIn('futureLockSeals')).toEqual([`futureLockSeals/${made.deliveredLock.id}`]);
+    expect(holding(left, made.words)).toHaveLength(2);
+    expect(await filesFrom(member)).toEqual([made.sentPhotoKey]);
+    await expect(auth.getUser(member.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 
-  const group = await db.doc(`conversations/${made.groupId}`).get();
-  expect(group.get('adminIds')).toEqual([expect.toBeOneOf([friend.uid, other.uid])]);
-  expect(await storedGame(made.gameId)).toMatchObject({ state: 'active', turnUserId: friend.uid });
-});
+    const group = await db.doc(`conversations/${made.groupId}`).get();
+    expect(group.get('adminIds')).toEqual([expect.toBeOneOf([friend.uid, other.uid])]);
+    expect(await storedGame(made.gameId)).toMatchObject({
+      state: 'active',
+      turnUserId: friend.uid,
+    });
+  },
+);
 
-test('the sweep finishes an erasure that was cut short, sent messages included', async () => {
+test('the sweep finishes an erasure that was cut short, sent messages included', LONG, async () => {
   const { member, words } = await createBusyMember();
   const { uid, username, contact } = member;
   const failing = {
