@@ -305,7 +305,7 @@ service cloud.firestore {
           return get(/databases/$(database)/documents/callLogs/$(callId)).data;
         }
 
-        // The ids are few and fixed, so a call's signals can all be erased in the step that ends it.
+        // The ids are few and fixed, which bounds what a call can store.
         function isSignal(signal) {
           return (signal.kind == 'transport'
               && signalId.matches(request.auth.uid + '_[0-9]{1,2}')

@@ -3,14 +3,12 @@ import { join } from 'node:path';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { expect } from 'vitest';
-import { LOOPBACK } from '@/dev/addresses';
-import { emulatorSettings } from '@/dev/emulators';
 import { signInAddress } from '@/domain/account/contact';
 import { foregroundChanged, networkChanged } from '@/features/device/slice';
 import { startClient } from '@/features/startClient';
 import { connectBackend } from '@/services/backend';
 import { db } from './admin';
-import { newDisk, nodeAdapters, randomId, stopLater } from './client';
+import { newDisk, nodeAdapters, randomId, relayedSettings, stopLater } from './client';
 
 /**
  * The app from its very start, where `openPhone` begins past the sign-in. Firebase's in-memory
@@ -21,7 +19,7 @@ export async function launchApp({ disk = newDisk(), name = randomId(), adapters 
     name,
     storage: disk.storage,
     sqlFiles: disk.sqlFiles,
-    adapters: { ...nodeAdapters(disk), ...adapters },
+    adapters: { ...nodeAdapters(disk), firebase: await relayedSettings(), ...adapters },
     randomId,
   });
   const state = () => client.sessions.get().kind;
@@ -56,7 +54,7 @@ export async function signedInApp(member) {
 
 /** The bare SDK, signed out. */
 export function visitor() {
-  const backend = connectBackend(emulatorSettings(LOOPBACK), randomId(), inMemoryPersistence);
+  const backend = connectBackend(await relayedSettings(), randomId(), inMemoryPersistence);
   stopLater(() => deleteApp(backend.auth.app));
   return backend;
 }

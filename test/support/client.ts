@@ -3,10 +3,11 @@ import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { noop, once } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
-import { LOOPBACK } from '@/dev/addresses';
+import { LOOPBACK, PORTS } from '@/dev/addresses';
 import { emulatorSettings } from '@/dev/emulators';
 import { nodeCipher } from '@/dev/futurelock/nodeCipher';
 import { nodeMedia } from '@/dev/media/node';
@@ -17,6 +18,7 @@ import { createStore } from '@/features/store';
 import { isFault } from '@/domain/refusal';
 import { connectBackend } from '@/services/backend';
 import { auth, db } from './admin';
+import { openRelay } from './chatLab/relay';
 import { memoryTray } from './pushTray';
 import { nodeSqlFiles } from './sqlFiles';
 
@@ -30,6 +32,13 @@ const stoppers = new Set<() => Promise<unknown>>();
 const faults = [];
 
 export const randomId = () => randomBytes(16).toString('hex');
+
+/** The emulators' addresses for a client in Node, which reaches Firestore through the relay. */
+export const relayedSettings = once(async () => {
+  const relay = await openRelay(() => ({ onRequest: noop, onAnswer: noop }));
+  const ports = { ...PORTS, firestore: relay.port };
+  return { ...emulatorSettings(LOOPBACK), emulators: { host: LOOPBACK, ports } };
+});
 
 /** What a phone keeps across restarts. */
 export function newDisk() {
@@ -75,7 +84,7 @@ export async function stopClients() {
 
 /** A member on an admitted device, with only the SDK: enough to call the server. */
 export async function admit({ uid }, deviceId = randomId()) {
-  const backend = connectBackend(emulatorSettings(LOOPBACK), randomId(), inMemoryPersistence);
+  const backend = connectBackend(await relayedSettings(), randomId(), inMemoryPersistence);
   await db
     .doc(`devices/${deviceId}`)
     .set({ uid, name: 'Test phone', admittedAt: Timestamp.now() }, { merge: true });
