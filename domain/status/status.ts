@@ -38,3 +38,7 @@ export interface StatusView {
 export function expiryOf({ createdAt }: Pick<StatusEntry, 'createdAt'>): number {
   return createdAt + STATUS_LIFETIME;
 }
+
+export function mediaKeyOf(content?: StatusContent): string | undefined {
+  return content?.kind === 'text' ? undefined : content?.mediaKey;
+}

@@ -51,8 +51,9 @@ export const statusSlice = createSlice({
       return { unviewed, viewed };
     }),
 
-    selectLiveEntries: ({ own = [], byConnection = {}, now }) =>
+    selectLiveEntries: lruMemoize(({ own = [], byConnection = {}, now }: StatusState) =>
       liveAt(now, [own, ...Object.values(byConnection)].flat()),
+    ),
   },
 });
 

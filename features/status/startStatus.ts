@@ -5,6 +5,7 @@ import { openStatusFeed } from '@/services/status/statusFeed';
 import { openStatusFiles } from '@/services/status/statusFiles';
 import type { Media } from '../media/startMedia';
 import type { SessionCore } from '../session/core';
+import { beginPosting } from './posting';
 import { selectLiveEntries, statusesChanged, type StatusState } from './slice';
 
 export async function startStatus(core: SessionCore, media: Media) {
@@ -38,13 +39,8 @@ export async function startStatus(core: SessionCore, media: Media) {
 
   return {
     watchViews: feed.watchViews,
-    newId: () => `${uid}_${core.randomId()}`,
+    beginPosting: () => beginPosting(core, media, files),
     delete: (id: string) => call(statusApi.delete, { id }),
-
-    async post(id: string, content: StatusContent): Promise<void> {
-      await call(statusApi.post, { id, content });
-      await files.note(id, content);
-    },
 
     async fetch(id: string): Promise<StatusContent> {
       const content = await feed.fetch(id);

@@ -13,9 +13,8 @@ import { useSession } from '../useSession';
 const resolver = yupResolver(object({ text: statusTextSchema }));
 
 export function useStatusComposer() {
-  const { status, media } = useSession();
-  // Trying again posts the same id, so a lost answer makes no second status.
-  const [id] = useState(status.newId);
+  const { status, reportError } = useSession();
+  const [tries] = useState(status.beginPosting);
   const [bgColor, setBgColor] = useState<StatusColor>('Orchid');
   const [file, setFile] = useState<Showable<Visual>>();
   const [progress, setProgress] = useState(0);
@@ -26,18 +25,14 @@ export function useStatusComposer() {
   });
   const { field, fieldState } = useController({ control, name: 'text' });
 
-  const [upload, setUpload] = useState<AbortController>();
-  useEffect(() => () => upload?.abort(), [upload]);
+  useEffect(() => () => void tries.end().catch(reportError), [tries, reportError]);
 
   const posting = useMutation({
     async mutationFn(text: string) {
-      if (!file) return status.post(id, { kind: 'text', text, bgColor });
-      const controller = new AbortController();
-      setUpload(controller);
-      const transfer = { signal: controller.signal, onProgress: setProgress };
-      const stored = 'uri' in file ? await media.publish(file, transfer) : file;
+      if (!file) return tries.post({ kind: 'text', text, bgColor });
+      const stored = 'uri' in file ? await tries.upload(file, setProgress) : file;
       setFile(stored);
-      return status.post(id, { ...stored, text });
+      return tries.post({ ...stored, text });
     },
   });
 

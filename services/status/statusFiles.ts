@@ -32,3 +32,5 @@ export async function openStatusFiles(database: Database) {
     },
   };
 }
+
+export type StatusFiles = Awaited<ReturnType<typeof openStatusFiles>>;

@@ -33,7 +33,7 @@ export function MediaDraft({
         placeholder="Add a caption"
         value={text}
         readOnly={isPosting}
-        className="max-h-28 rounded-control border border-line bg-card px-4 py-3"
+        className="max-h-28 rounded-control border border-line bg-card px-4 py-3 web:[field-sizing:content]"
         onChangeText={setText}
       />
     </>

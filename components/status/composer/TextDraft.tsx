@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { Pressable, type TextInput } from 'react-native';
 import { Input } from '@/components/ui';
 import type { StatusComposer } from '@/hooks/status/useStatusComposer';
 import { useColors } from '@/hooks/useColors';
@@ -7,14 +8,19 @@ import { ColorPicker } from './ColorPicker';
 
 export function TextDraft({ composer }: { composer: StatusComposer }) {
   const { text, setText, bgColor, setBgColor, isPosting } = composer;
+  const field = useRef<TextInput>(null);
   const colors = useColors();
   return (
     <>
-      <View
-        className="flex-1 overflow-hidden rounded-sheet"
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => field.current?.focus()}
+        className="flex-1 justify-center overflow-hidden rounded-sheet"
         style={{ backgroundColor: colors[`canvas${bgColor}`] }}
       >
         <Input
+          ref={field}
           multiline
           aria-label="Status text"
           placeholder="What's new?"
@@ -22,11 +28,11 @@ export function TextDraft({ composer }: { composer: StatusComposer }) {
           readOnly={isPosting}
           cursorColor={colors.onPrimary}
           selectionColor={`${colors.onPrimary}88`}
-          className="flex-1 px-5 py-8 text-center font-bold text-on-primary placeholder:text-on-primary/70"
+          className="max-h-full p-5 text-center font-bold text-on-primary placeholder:text-on-primary/70 web:[field-sizing:content]"
           style={{ fontSize: typeSizeFor(text) }}
           onChangeText={setText}
         />
-      </View>
+      </Pressable>
       <ColorPicker value={bgColor} onChange={setBgColor} />
     </>
   );

@@ -25,6 +25,7 @@ export function TextCanvas({ text, bgColor }: { text: string; bgColor: StatusCol
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         <Text
+          allowFontScaling={false}
           className="absolute inset-x-0 text-center font-bold text-on-primary"
           style={{
             fontSize: typeSizeFor(text),

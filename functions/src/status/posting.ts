@@ -8,13 +8,10 @@ import {
   expiryOf,
   MAX_LIVE_STATUSES,
   MAX_STATUS_VIDEO_SEC,
-  type StatusContent,
+  mediaKeyOf,
 } from '@/domain/status/status';
 import type { ActorContext } from '../people/connections';
 import { liveStatusesOf, shareStatuses, statuses } from './statuses';
-
-const keyOf = (content?: StatusContent) =>
-  content?.kind === 'text' ? undefined : content?.mediaKey;
 
 /** Posting an id again, as after a lost answer, replaces its content and keeps its times. */
 export async function postStatus(
@@ -22,7 +19,7 @@ export async function postStatus(
   { id, content }: InputOf<typeof statusApi.post>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const mediaKey = keyOf(content);
+  const mediaKey = mediaKeyOf(content);
   if (!id.startsWith(`${uid}_`) || (mediaKey && uploaderOf(mediaKey) !== uid)) {
     throw new Refusal('permission-denied', 'You can post only your own status.');
   }
@@ -45,7 +42,7 @@ export async function postStatus(
       createdAt: Timestamp.fromMillis(createdAt),
       expiresAt: Timestamp.fromMillis(expiry),
     });
-    return { expiresAt: expiry, formerKey: keyOf(former) };
+    return { expiresAt: expiry, formerKey: mediaKeyOf(former) };
   });
 
   await Promise.all([

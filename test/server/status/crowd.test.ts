@@ -21,8 +21,8 @@ test('500 connections take no more listeners than one, and a post reaches them a
   const [few, many] = [await openWithConnections(1), await openWithConnections(500)];
   await expect.poll(() => many.listeners() - few.listeners()).toBe(0);
 
-  const id = many.status.newId();
-  await many.status.post(id, textStatus());
+  const { id, post } = many.status.beginPosting();
+  await post(textStatus());
   const mirrors = await db.getAll(
     ...many.crowd.map((uid) => db.doc(`profiles/${uid}/friends/${many.uid}`)),
   );

@@ -13,7 +13,7 @@ import {
   eraseStatusesOf,
 } from '@/functions/src/status/erasure';
 import { db, serverContext } from '@/test/support/admin';
-import { openPhone, stopClients } from '@/test/support/client';
+import { openPhone, randomId, stopClients } from '@/test/support/client';
 import { moveClock } from '@/test/support/clock';
 import { localPhoto } from '@/test/support/mediaFiles';
 import { isStored } from '@/test/support/mediaStore';
@@ -28,6 +28,8 @@ beforeEach(async () => {
 });
 afterEach(stopClients);
 
+const newId = ({ uid }) => `${uid}_${randomId()}`;
+const postAs = (phone, id, content) => phone.call(statusApi.post, { id, content });
 const stored = async (id) => (await db.doc(`statuses/${id}`).get()).data();
 const idsOn = (phone, section = 'unviewed') =>
   selectStories(phone.store.getState())[section].flatMap(({ entries }) =>
@@ -35,11 +37,8 @@ const idsOn = (phone, section = 'unviewed') =>
   );
 
 async function postViewedPhoto() {
-  const [id, file] = [
-    ana.status.newId(),
-    await ana.media.publish(await localPhoto({ color: 'red' })),
-  ];
-  await ana.status.post(id, { ...file, text: 'Sunset' });
+  const [id, file] = [newId(ana), await ana.media.publish(await localPhoto({ color: 'red' }))];
+  await postAs(ana, id, { ...file, text: 'Sunset' });
   await expect.poll(() => idsOn(ben)).toEqual([id]);
   const uriOnBens = await ben.media.locate(await ben.status.fetch(id));
   ben.status.markViewed({ id, ownerId: ana.uid });
@@ -53,14 +52,14 @@ async function postViewedPhoto() {
 
 describe('posting', () => {
   test('a status lasts exactly 24 hours, whatever is asked for, and a repeat makes no second', async () => {
-    const id = ana.status.newId();
-    await ana.status.post(id, {
+    const id = newId(ana);
+    await postAs(ana, id, {
       ...textStatus(),
       expiresAt: Date.now() + 9 * DAY,
       ownerId: ben.uid,
     });
     const first = await stored(id);
-    await ana.status.post(id, textStatus());
+    await postAs(ana, id, textStatus());
 
     expect(first?.expiresAt.toMillis() - first?.createdAt.toMillis()).toBe(DAY);
     expect(await stored(id)).toEqual({ ...first, ownerId: ana.uid });
@@ -68,7 +67,7 @@ describe('posting', () => {
   });
 
   test('each refusal names its limit', async () => {
-    const attempt = (content) => ana.status.post(ana.status.newId(), content);
+    const attempt = (content) => postAs(ana, newId(ana), content);
     const video = { kind: 'video', width: 9, height: 16, mediaKey: ana.media.newKey() };
     await attempt(textStatus('👨‍👩‍👧‍👦'.repeat(700)));
     await attempt({ ...video, durationSec: 30 });
@@ -87,11 +86,18 @@ describe('posting', () => {
     await eraseStatusesOf(await serverContext(), ana.uid);
   });
 
+  test('giving up while a post is under way leaves no status and no file', async () => {
+    const tries = ana.status.beginPosting();
+    const file = await tries.upload(await localPhoto({ color: 'red' }));
+    await Promise.all([tries.post({ ...file, text: '' }), tries.end()]);
+    expect([await stored(tries.id), await isStored(file.mediaKey)]).toEqual([undefined, false]);
+  });
+
   test("nobody posts over, deletes, or names the file of another's status", async () => {
     const id = await post(ana, textStatus());
     const photo = { kind: 'photo', width: 1, height: 1, mediaKey: ana.media.newKey() };
-    await expect(ben.status.post(id, textStatus('Mine'))).rejects.toThrow('only your own');
-    await expect(ben.status.post(ben.status.newId(), photo)).rejects.toThrow('only your own');
+    await expect(postAs(ben, id, textStatus('Mine'))).rejects.toThrow('only your own');
+    await expect(postAs(ben, newId(ben), photo)).rejects.toThrow('only your own');
     await ben.call(statusApi.delete, { id });
     expect(await stored(id)).toMatchObject({ text: 'Hello' });
   });
