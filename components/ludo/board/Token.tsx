@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, {
   Easing,
   interpolate,
@@ -32,7 +32,7 @@ interface Props extends PlacedToken {
 }
 
 /** It is drawn at its largest and scaled down, which keeps it sharp. */
-export function Token({ seat, corner, token, x, y, size, square, isMovable, underway }: Props) {
+function AnimatedToken({ seat, corner, token, x, y, size, square, isMovable, underway }: Props) {
   const across = useSharedValue(x);
   const down = useSharedValue(y);
   const width = useSharedValue(size);
@@ -78,3 +78,6 @@ export function Token({ seat, corner, token, x, y, size, square, isMovable, unde
     </Animated.View>
   );
 }
+
+/** The compiler keeps a list whole, so without this one move would draw all sixteen again. */
+export const Token = memo(AnimatedToken);
