@@ -1,20 +1,13 @@
-import { describeError } from '@/domain/refusal';
-import { useClient } from './useClient';
 import { useToast } from './useOverlays';
+import { useShowError } from './useShowError';
 
 /** Sees a piece of work through, and tells the member if it fails, or with `done` if it succeeds. */
 export function useAttempt() {
-  const { reportError } = useClient();
   const toast = useToast();
+  const showError = useShowError();
 
   return (work: Promise<unknown>, done?: string) =>
-    work.then(
-      () => {
-        if (done) toast(done, 'success');
-      },
-      (error: unknown) => {
-        reportError(error);
-        toast(describeError(error), 'error');
-      },
-    );
+    work.then(() => {
+      if (done) toast(done, 'success');
+    }, showError);
 }

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, type PropsWithChildren } from 'react';
+import { use, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -30,6 +30,11 @@ export function ModalWindow({ visible, label, onClose, onClosed, fade, topmost, 
     if (Platform.OS === 'android' && wasVisible.current && !visible) onClosed?.();
     wasVisible.current = visible;
   }, [visible, onClosed]);
+
+  // Most windows of a screen are never opened, and should not slow its opening.
+  const [hasOpened, setHasOpened] = useState(visible);
+  if (visible && !hasOpened) setHasOpened(true);
+  if (!hasOpened) return null;
 
   return (
     <Modal

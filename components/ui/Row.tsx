@@ -19,7 +19,7 @@ interface Props extends Omit<PressableProps, 'children' | 'style'> {
   actions?: ReactNode;
 }
 
-const bodyClasses = 'shrink grow basis-40 flex-row items-center gap-3 p-3';
+const bodyClasses = 'shrink grow basis-48 flex-row items-center gap-3 p-3';
 
 /** A list's bordered card. It brings its own margins, so the list needs no padding or separator. */
 export function Row({

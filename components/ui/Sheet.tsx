@@ -3,7 +3,7 @@ import { ModalWindow } from './ModalWindow';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /** Closes the surrounding Sheet, and runs a step once it has gone. Outside one, just runs it. */
-export const AfterSheetContext = createContext((step: () => void) => step());
+const AfterSheetContext = createContext((step: () => void) => step());
 
 export const useAfterSheet = () => use(AfterSheetContext);
 

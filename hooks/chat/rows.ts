@@ -70,7 +70,10 @@ function createRow(
 const drawn = new WeakMap<Message, { row: TimelineRow; aboveSentAt?: number }>();
 
 /** A row that looks as it did is the same object as before, so the list does not draw it again. */
-export function toRows({ messages, unread, hasOlder, error }: TimelineState): TimelineRow[] {
+export function toRows(
+  { messages, unread, hasOlder, error }: TimelineState,
+  startId?: string,
+): TimelineRow[] {
   const rows = gatherAlbums(messages).map((group, index, groups) => {
     const above = groups[index - 1]?.[0];
     const unreadCount = unread && group.some(({ id }) => id === unread.firstId) ? unread.count : 0;
@@ -88,7 +91,8 @@ export function toRows({ messages, unread, hasOlder, error }: TimelineState): Ti
   });
 
   // The oldest row waits for what comes before it, which may change its height under the reader.
-  const isOldestUnsettled = hasOlder && !error && rows.length > 1 && rows[0]?.unreadCount === 0;
+  const isOldestUnsettled =
+    hasOlder && !error && rows.length > 1 && indexOfMessage(rows.slice(0, 1), startId) !== 0;
   return isOldestUnsettled ? rows.slice(1) : rows;
 }
 

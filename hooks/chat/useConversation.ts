@@ -19,7 +19,7 @@ export type OpenSheet =
 /** Where the list is asked to go: to a message, or else to the end. */
 export interface Destination {
   messageId?: string;
-  /** It lay outside the loaded stretch, which has been replaced. */
+  /** It lay outside the list, which must start afresh. */
   isFar: boolean;
 }
 
@@ -34,6 +34,8 @@ export function openConversation(chat: ChatArea, id: string, around?: string) {
     timeline: chat.timeline(id, { around }),
     intent: createObservable<Intent | null>(null),
     sheet: createObservable<OpenSheet | null>(null),
+    touched: createObservable<Message | null>(null),
+    highlightedId: createObservable<string | undefined>(undefined),
     destination: createObservable<Destination | null>(
       around ? { messageId: around, isFar: true } : null,
     ),

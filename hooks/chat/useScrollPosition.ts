@@ -4,6 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { indexOfMessage, type TimelineRow } from './rows';
 import { useConversation } from './useConversation';
+import { useSteadyRows } from './useSteadyRows';
 
 /** Within this many points the list rests on its end; within the second, an arrival takes it there. */
 const ON_END = 2;
@@ -13,11 +14,13 @@ const NEAR_END = 120;
  * Holds the list on its end while the reader leaves it there, and takes it where a jump asks.
  * FlashList's own following starts a frame late and lets go in a burst of messages.
  */
-export function useScrollPosition(rows: TimelineRow[], hasNewer: boolean, startsAtEnd: boolean) {
+export function useScrollPosition(loaded: TimelineRow[], hasNewer: boolean, startId?: string) {
   const { timeline, destination } = useConversation();
   const reducedMotion = useReducedMotion();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const isHeld = useRef(startsAtEnd);
+  const { rows, afterScroll, afterLayout } = useSteadyRows(loaded, list);
+  const startIndex = indexOfMessage(rows, startId);
+  const isHeld = useRef(startIndex === undefined);
   const lastOffset = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
@@ -34,11 +37,13 @@ export function useScrollPosition(rows: TimelineRow[], hasNewer: boolean, starts
     const offset = nativeEvent.contentOffset.y;
     if (offset < lastOffset.current) isHeld.current = false;
     lastOffset.current = offset;
+    afterScroll();
     noteDistance(nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height - offset);
   }
 
   // A list that opens at a message may never scroll, so its place is also worked out from its layout.
   function onCommitLayoutEffect() {
+    afterLayout();
     if (isHeld.current || !list.current) return keepHold();
     const hidden =
       list.current.getChildContainerDimensions().height - list.current.getWindowSize().height;
@@ -55,6 +60,8 @@ export function useScrollPosition(rows: TimelineRow[], hasNewer: boolean, starts
     const wanted = destination.get();
     if (!wanted || wanted.isFar) return;
     const index = indexOfMessage(rows, wanted.messageId);
+    // Loaded, but not yet among the rows.
+    if (wanted.messageId && index === undefined) return destination.set({ ...wanted, isFar: true });
     isHeld.current = index === undefined;
     if (index === undefined) keepHold();
     else void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: !reducedMotion });
@@ -64,6 +71,8 @@ export function useScrollPosition(rows: TimelineRow[], hasNewer: boolean, starts
   useEffect(() => timeline.setAtEnd(isAtEnd), [timeline, isAtEnd]);
 
   return {
+    rows,
+    startIndex,
     isAtEnd,
     listProps: { ref: list, onScroll, onCommitLayoutEffect, onContentSizeChange: keepHold },
   };

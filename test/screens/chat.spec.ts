@@ -51,6 +51,7 @@ test('the chats list', async ({ open }) => {
 
   const page = await open(ana);
   await openChat(page, 'Dev Patel');
+  await expect(page.getByText('No messages yet').filter({ visible: true })).toBeVisible();
   await picture(page, 'chat/conversation-empty');
   await composer(page).fill('About Saturday,');
   await press(page, 'Back');

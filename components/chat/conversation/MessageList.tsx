@@ -1,6 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { View } from 'react-native';
-import { indexOfMessage, toRows, type TimelineRow } from '@/hooks/chat/rows';
+import { toRows, type TimelineRow } from '@/hooks/chat/rows';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useScrollPosition } from '@/hooks/chat/useScrollPosition';
 import { useObservable } from '@/hooks/useObservable';
@@ -8,9 +7,18 @@ import { HistoryEdge } from '../HistoryEdge';
 import { MessageRow } from '../messages/MessageRow';
 import { LatestButton } from './LatestButton';
 
-/** Leaves a glimpse of what came before the message that the list starts at. */
-const START_POSITION = { viewOffset: -96 };
 const FROM_BOTTOM = { startRenderingFromBottom: true };
+
+/** The first frame has only the rows from the starting one on, so it starts this far from the end. */
+const FIRST_ROWS = 8;
+const IN_ONE_GO = { initialDrawBatchSize: FIRST_ROWS };
+const AT_END = { viewOffset: 100_000 };
+
+/** Leaves a glimpse of what came before. */
+const AT_MESSAGE = { viewOffset: -96 };
+
+/** With room above the first row, the list would hold on to an unmeasured one when older rows come. */
+const FLOATING = { position: 'absolute', alignSelf: 'center', zIndex: 1 } as const;
 
 const keyOf = ({ messages }: TimelineRow) => messages[0].id;
 const typeOf = ({ messages }: TimelineRow) =>
@@ -20,13 +28,15 @@ const drawRow = ({ item }: ListRenderItemInfo<TimelineRow>) => <MessageRow row={
 export function MessageList({ startId }: { startId?: string }) {
   const { timeline } = useConversation();
   const state = useObservable(timeline);
-  const { hasOlder, hasNewer } = state;
-  const rows = toRows(state);
-  const startIndex = indexOfMessage(rows, startId);
-  const { isAtEnd, listProps } = useScrollPosition(rows, hasNewer, startIndex === undefined);
+  const { hasOlder, hasNewer, error } = state;
+  const { rows, startIndex, isAtEnd, listProps } = useScrollPosition(
+    toRows(state, startId),
+    hasNewer,
+    startId,
+  );
 
   return (
-    <View className="flex-1">
+    <>
       <FlashList
         {...listProps}
         role="region"
@@ -36,17 +46,20 @@ export function MessageList({ startId }: { startId?: string }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={drawRow}
-        ListHeaderComponent={<HistoryEdge timeline={timeline} />}
-        initialScrollIndex={startIndex}
-        initialScrollIndexParams={startIndex === undefined ? undefined : START_POSITION}
+        drawDistance={250}
+        overrideProps={IN_ONE_GO}
+        ListHeaderComponent={isAtEnd && !error ? null : <HistoryEdge timeline={timeline} />}
+        ListHeaderComponentStyle={FLOATING}
+        initialScrollIndex={startIndex ?? Math.max(0, rows.length - FIRST_ROWS)}
+        initialScrollIndexParams={startIndex === undefined ? AT_END : AT_MESSAGE}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onStartReached={hasOlder ? timeline.loadOlder : undefined}
-        onStartReachedThreshold={0.5}
+        onStartReachedThreshold={isAtEnd ? 0.2 : 2}
         onEndReached={hasNewer ? timeline.loadNewer : undefined}
       />
       {!isAtEnd && <LatestButton />}
-    </View>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useOpening } from '@/hooks/chat/useOpening';
 import { useSelected } from '@/hooks/useSelected';
+import { SwipeToReply } from '../messages/SwipeToReply';
 import { TimelineFallback } from '../TimelineFallback';
 import { MessageList } from './MessageList';
 
@@ -12,7 +13,13 @@ export function Timeline() {
   const hasMessages = useSelected(timeline, ({ messages }) => messages.length > 0);
   const opening = useOpening();
 
-  if (hasMessages) return <MessageList key={opening.key} startId={opening.messageId} />;
+  if (hasMessages) {
+    return (
+      <SwipeToReply>
+        <MessageList key={opening.key} startId={opening.messageId} />
+      </SwipeToReply>
+    );
+  }
   return (
     <View className="flex-1 justify-end overflow-hidden">
       <TimelineFallback timeline={timeline}>

@@ -1,6 +1,4 @@
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, InlineError, Text, type Action } from '@/components/ui';
 import { describeError } from '@/domain/refusal';
 import { listNames } from '@/hooks/chat/wording';
@@ -15,18 +13,15 @@ interface Props {
 
 /** Under a list of connections: who is picked, and the button that acts on them. */
 export function PickerFooter({ pickedIds, max, action, error }: Props) {
-  const { bottom } = useSafeAreaInsets();
   const names = usePeople(pickedIds.slice(0, 2)).map(({ displayName }) => displayName);
 
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <View className="gap-2 border-t border-line bg-page px-4 py-3">
-        <Text variant="caption" tone="muted" numberOfLines={2} className="text-center">
-          {listNames(names, pickedIds.length) || `Pick up to ${max} of your connections.`}
-        </Text>
-        <InlineError message={error && describeError(error)} />
-        <Button disabled={pickedIds.length === 0} {...action} />
-      </View>
-    </KeyboardStickyView>
+    <View className="gap-2 border-t border-line bg-page px-4 py-3">
+      <Text variant="caption" tone="muted" numberOfLines={2} className="text-center">
+        {listNames(names, pickedIds.length) || `Pick up to ${max} of your connections.`}
+      </Text>
+      <InlineError message={error && describeError(error)} />
+      <Button disabled={pickedIds.length === 0} {...action} />
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Skeleton, Text } from '@/components/ui';
 import type { Content, GroupLine } from '@/domain/chat/content';
 import type { Chat } from '@/domain/chat/conversation';
 import { isBlank } from '@/domain/text';
@@ -26,13 +26,17 @@ function GroupNote({ line, actorId }: { line: GroupLine; actorId: string }) {
 
 function Sender({ uid }: { uid: string }) {
   return (
-    <Text variant="caption" numberOfLines={1} className="max-w-[45%] font-medium">
-      {`${useSenderName(uid)}:`}
+    <Text variant="caption" numberOfLines={1} className="max-w-[45%] shrink-0 font-medium">
+      {`${useSenderName(uid).split(' ')[0]}:`}
     </Text>
   );
 }
 
-export function LastMessage({ chat: { type, draft, lastMessage, unreadCount } }: { chat: Chat }) {
+export function LastMessage({
+  chat: { type, draft, lastMessage, unreadCount, needsBackfill },
+}: {
+  chat: Chat;
+}) {
   const { uid } = useSession();
   const isFromBlocked = useLiveState((state) =>
     selectIsBlocked(state, lastMessage?.senderId ?? uid),
@@ -48,7 +52,12 @@ export function LastMessage({ chat: { type, draft, lastMessage, unreadCount } }:
       </View>
     );
   }
-  if (!lastMessage) return <Note>No messages yet</Note>;
+  if (!lastMessage)
+    return needsBackfill ? (
+      <Skeleton className="my-[3px] h-3 w-2/3" />
+    ) : (
+      <Note>No messages yet</Note>
+    );
 
   const { content, senderId, state } = lastMessage;
   if (content.kind === 'group') return <GroupNote line={content} actorId={senderId} />;

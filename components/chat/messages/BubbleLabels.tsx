@@ -1,23 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Forward from 'lucide-react-native/icons/forward';
 import { View } from 'react-native';
-import { cn, Icon, Text, Touchable, type Tone } from '@/components/ui';
+import { StatusQuote } from '@/components/status/StatusQuote';
+import { cn, Icon, Text, Touchable } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useJump } from '@/hooks/chat/useJump';
 import { QuoteLines } from '../QuoteLines';
-
-function Label({ icon, text, tone }: { icon: LucideIcon; text: string; tone: Tone }) {
-  return (
-    <View className="flex-row items-center gap-1 px-3 pb-0.5 pt-1.5">
-      <Icon icon={icon} tone={tone} size={14} />
-      <Text variant="micro" tone={tone} className="shrink italic">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 /** What stands above a message's content: where it came from, and what it answers. */
 export function BubbleLabels({ message, isOnPrimary }: { message: Message; isOnPrimary: boolean }) {
@@ -28,13 +16,16 @@ export function BubbleLabels({ message, isOnPrimary }: { message: Message; isOnP
 
   return (
     <>
-      {content.isForwarded && <Label icon={Forward} text="Forwarded" tone={tone} />}
+      {content.isForwarded && (
+        <View className="flex-row items-center gap-1 px-3 pb-0.5 pt-1.5">
+          <Icon icon={Forward} tone={tone} size={14} />
+          <Text variant="micro" tone={tone} className="italic">
+            Forwarded
+          </Text>
+        </View>
+      )}
       {content.replyToStatus && (
-        <Label
-          icon={CircleDashed}
-          text={`Reply to ${isOnPrimary ? 'their' : 'your'} status`}
-          tone={tone}
-        />
+        <StatusQuote status={content.replyToStatus} isOwnReply={isOnPrimary} />
       )}
       {quote && (
         <Touchable

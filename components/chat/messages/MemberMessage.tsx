@@ -6,24 +6,20 @@ import { useSelected } from '@/hooks/useSelected';
 import { useSession } from '@/hooks/useSession';
 import { Bubble } from './Bubble';
 import { FailedActions } from './FailedActions';
-import { Highlight } from './Highlight';
 import { ReactionsPill } from './ReactionsPill';
 import { SenderTag } from './SenderTag';
 import { Stamp } from './Stamp';
-import { SwipeToReply } from './SwipeToReply';
+import { Swipeable } from './SwipeToReply';
 
 export function MemberMessage({ row: { messages, startsRun } }: { row: TimelineRow }) {
-  const { isGroup, destination } = useConversation();
+  const { isGroup, highlightedId } = useConversation();
   const [message] = messages;
   const isOwn = message.senderId === useSession().uid;
   const hasSender = isGroup && !isOwn;
-  const arrival = useSelected(destination, (wanted) =>
-    messages.some(({ id }) => id === wanted?.messageId) ? wanted : null,
-  );
+  const isHighlighted = useSelected(highlightedId, (lit) => messages.some(({ id }) => id === lit));
 
   return (
-    <SwipeToReply message={message}>
-      {arrival && <Highlight cause={arrival} />}
+    <Swipeable message={message}>
       <View
         role="article"
         className={cn(
@@ -31,6 +27,7 @@ export function MemberMessage({ row: { messages, startsRun } }: { row: TimelineR
           isOwn ? 'items-end' : 'items-start',
           hasSender && 'pl-12',
           startsRun && 'pt-1.5',
+          isHighlighted && 'bg-glow/10',
         )}
       >
         {hasSender && startsRun && <SenderTag uid={message.senderId} />}
@@ -42,6 +39,6 @@ export function MemberMessage({ row: { messages, startsRun } }: { row: TimelineR
           <Stamp message={messages.at(-1) ?? message} isOwn={isOwn} />
         )}
       </View>
-    </SwipeToReply>
+    </Swipeable>
   );
 }

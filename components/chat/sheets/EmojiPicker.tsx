@@ -1,33 +1,65 @@
-import { EmojiKeyboard } from 'rn-emoji-keyboard';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Chip, EmptyState, SearchField } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
+import { useEmojiChoices } from '@/hooks/chat/useEmojiChoices';
 import { useReaction } from '@/hooks/chat/useReaction';
-import { useColors } from '@/hooks/useColors';
+import { EmojiButton } from './EmojiButton';
 
+const CELL_WIDTH = 52;
+
+/** Only the library's data is used: its own keyboard has small, unnamed buttons, and needs 370 points. */
 export function EmojiPicker({ message }: { message: Message }) {
   const { choose } = useReaction(message);
-  const { card, sunken, tint, line, ink, muted, accent } = useColors();
+  const { query, setQuery, listKey, emojis, categories, toneSample, nextTone } = useEmojiChoices();
+  const { width } = useWindowDimensions();
 
   return (
-    <EmojiKeyboard
-      enableSearchBar
-      disableSafeArea
-      categoryPosition="bottom"
-      theme={{
-        container: card,
-        header: muted,
-        skinTonesContainer: sunken,
-        category: { icon: muted, iconActive: accent, container: card, containerActive: tint },
-        search: { background: card, text: ink, placeholder: muted, icon: muted },
-      }}
-      styles={{
-        container: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
-        category: { container: { borderTopColor: line } },
-        searchBar: {
-          container: { marginTop: 0, borderColor: line },
-          text: { minHeight: 46, fontSize: 16 },
-        },
-      }}
-      onEmojiSelected={({ emoji }) => choose(emoji)}
-    />
+    <>
+      <View className="flex-row items-center gap-2 px-4">
+        <SearchField
+          label="Search emoji"
+          value={query}
+          onChangeText={setQuery}
+          className="flex-1"
+        />
+        <EmojiButton
+          emoji={toneSample}
+          label={`Change the skin tone from ${toneSample}`}
+          className="bg-sunken"
+          onPress={nextTone}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Category"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-4 py-3"
+      >
+        {categories.map((category) => (
+          <Chip key={category.label} {...category} />
+        ))}
+      </ScrollView>
+      <FlashList
+        key={listKey}
+        data={emojis}
+        numColumns={Math.floor(width / CELL_WIDTH)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 12 }}
+        ListEmptyComponent={<EmptyState icon={SearchX} title="No emoji has that name." />}
+        renderItem={({ item: { emoji, name } }) => (
+          <EmojiButton
+            emoji={emoji}
+            label={name}
+            className="my-0.5 self-center"
+            onPress={() => choose(emoji)}
+          />
+        )}
+      />
+    </>
   );
 }

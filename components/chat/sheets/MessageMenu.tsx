@@ -6,9 +6,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
+import { View } from 'react-native';
 import { SheetAction } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
 import { useMessageActions } from '@/hooks/chat/useMessageActions';
+import { QuoteLines } from '../QuoteLines';
 import { QuickReactions } from './QuickReactions';
 
 const rows = [
@@ -28,6 +30,9 @@ export function MessageMenu({ message }: { message: Message }) {
   const actions = useMessageActions(message);
   return (
     <>
+      <View className="pb-3">
+        <QuoteLines quote={message} />
+      </View>
       {actions.reply && <QuickReactions message={message} />}
       {rows.map(
         ({ name, ...row }) =>

@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import { cn, IconButton, Text, Touchable, useAfterSheet } from '@/components/ui';
+import { cn, IconButton, useAfterSheet } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useReaction } from '@/hooks/chat/useReaction';
+import { EmojiButton } from './EmojiButton';
 
 const USUAL = ['👍', '❤️', '😂', '😮', '😢'];
 
@@ -16,19 +17,13 @@ export function QuickReactions({ message }: { message: Message }) {
   return (
     <View className="mb-2 flex-row justify-between rounded-full bg-sunken p-1">
       {offered.map((emoji) => (
-        <Touchable
+        <EmojiButton
           key={emoji}
-          aria-label={emoji === chosen ? `Remove ${emoji}` : `React with ${emoji}`}
-          className={cn(
-            'size-11 items-center justify-center rounded-full',
-            emoji === chosen && 'border border-primary bg-tint',
-          )}
+          emoji={emoji}
+          label={emoji === chosen ? `Remove ${emoji}` : `React with ${emoji}`}
+          className={cn(emoji === chosen && 'border border-primary bg-tint')}
           onPress={() => choose(emoji)}
-        >
-          <Text allowFontScaling={false} className="text-[26px] leading-[34px]">
-            {emoji}
-          </Text>
-        </Touchable>
+        />
       ))}
       <IconButton
         icon={Plus}

@@ -30,11 +30,13 @@ test('a reaction, a poll, a forward and the gallery in a group @everyday', async
     await expect(anas.getByRole('button', { name: '1 reaction: 👍' })).toBeVisible();
     await goOnline(anas);
     await onMessage(bens, 'The forecast is dry', 'More reactions');
-    await bens.locator('[tabindex="0"]', { hasText: /^😀$/ }).click();
+    await bens.getByRole('searchbox').fill('victory');
+    await press(bens, /^Change the skin tone/);
+    await choose(bens, 'victory hand');
     await press(anas, /^2 reactions/);
-    await expect(anas.getByRole('listitem')).toHaveText([/You.*👍/, /Ben.*😀/]);
+    await expect(anas.getByRole('listitem')).toHaveText([/You.*👍/, /Ben.*✌🏻/]);
     await choose(anas, 'Remove');
-    await expect(bens.getByRole('button', { name: '1 reaction: 😀' })).toBeVisible();
+    await expect(bens.getByRole('button', { name: '1 reaction: ✌🏻' })).toBeVisible();
   });
 
   await test.step('a poll', async () => {
