@@ -1,6 +1,6 @@
 import type { MediaInfo, Stored } from '../media/types';
 
-export interface TextContent {
+interface TextContent {
   kind: 'text';
   text: string;
 }

@@ -39,6 +39,8 @@ export interface Chat extends Conversation, ChatSettings {
   activeAt: number;
   unreadCount: number;
   firstUnreadId: string | null;
+  /** On a new device, the last message and the unread count are still being fetched. */
+  needsBackfill: boolean;
   draft: string;
   /** How far all the others have received and read. */
   ticks: Marks;

@@ -16,12 +16,12 @@ export interface BareMessage extends MessageKey {
   content: Content;
 }
 
-export interface Reaction {
+interface Reaction {
   userId: string;
   emoji: string;
 }
 
-export interface Vote {
+interface Vote {
   userId: string;
   /** Indexes into the poll's options. */
   choices: number[];

@@ -1,6 +1,6 @@
 import { END, type Position } from './ids';
 
-export interface Placed {
+interface Placed {
   id: string;
   position: Position;
 }

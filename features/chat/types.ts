@@ -7,7 +7,7 @@ import type { Observable } from '@/utils/observable';
 
 // In every observable here, whatever did not change keeps its identity, at any depth.
 
-export interface ChatListState {
+interface ChatListState {
   isLoading: boolean;
   /** Pinned first, then by their last message. */
   chats: Chat[];

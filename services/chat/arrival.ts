@@ -36,8 +36,8 @@ interface Arrivals {
   settings: InChat & { settings: ChatSettings; updatedAt: number };
   /** The chat's history is now unbroken from here on. */
   floor: InChat & { scope: Scope; position: Position };
-  /** All that the feed holds up to this time has arrived. */
-  cursor: { feed: FeedName; updatedAt: number };
+  /** All that the feed holds up to this time has arrived. While it is behind, more is on its way. */
+  cursor: { feed: FeedName; updatedAt: number; isBehind: boolean };
 }
 
 /** Something that the server has told. Storing it twice, or out of order, does no harm. */

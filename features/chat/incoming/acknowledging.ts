@@ -12,6 +12,8 @@ import { waitForChange } from '../work/waitForChange';
 /** Tells the server how far each chat is received and read. What is owed is kept with the chat. */
 export function startAcknowledging(core: SessionCore, store: ChatStore): void {
   const owing = new Map<string, StoredChat>();
+  /** One receipt at the end of a catch-up covers all of it. */
+  let isCatchingUp = false;
 
   async function acknowledge({ id, memberIds }: StoredChat) {
     // An app in the background can be stopped at any moment, so it waits for nothing.
@@ -26,16 +28,21 @@ export function startAcknowledging(core: SessionCore, store: ChatStore): void {
     await store.commit({ arrivals: [{ type: 'receipt', conversationId: id, ...receipt }] });
   }
 
-  const wake = createLanes(core, (id) => owing.get(id), acknowledge);
+  const wake = createLanes(core, (id) => (isCatchingUp ? undefined : owing.get(id)), acknowledge);
 
   function review(chats: StoredChat[]) {
     for (const chat of chats) {
       if (chat.owedReceipt) owing.set(chat.id, chat);
       else owing.delete(chat.id);
-      wake(chat.id);
     }
+    for (const id of owing.keys()) wake(id);
   }
 
-  store.onCommit(({ chats }) => review(chats));
+  store.onCommit(({ arrivals, chats }) => {
+    for (const each of arrivals) {
+      if (each.type === 'cursor' && each.feed === 'messages') isCatchingUp = each.isBehind;
+    }
+    review(chats);
+  });
   readChatsOwingReceipts(core).then(review, core.reportError);
 }

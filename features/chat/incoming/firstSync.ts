@@ -21,7 +21,10 @@ export async function syncNewDevice(core: SessionCore, store: ChatStore): Promis
     .map((each) => each.conversationId);
 
   await store.commit({
-    arrivals: [...arrivals, { type: 'cursor', feed: 'messages', updatedAt: start }],
+    arrivals: [
+      ...arrivals,
+      { type: 'cursor', feed: 'messages', updatedAt: start, isBehind: false },
+    ],
     write: (sql) =>
       awaitBackfill(sql, olderIds, positionOf({ sentAt: start - OVERLAP + 1, id: '' })),
   });

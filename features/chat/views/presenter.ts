@@ -4,12 +4,13 @@ import type { Annotation } from '@/domain/chat/content';
 import type { Message } from '@/domain/chat/message';
 import { STATE_AT, type OutgoingMessage } from '@/domain/chat/outgoing';
 import { stateOf, type Marks } from '@/domain/chat/receipts';
+import { textLength } from '@/domain/text';
 import type { Original, StoredMessage } from '@/services/chat/local/messages';
 
 type Row = StoredMessage | OutgoingMessage;
 
 /** All that decides how a message looks, besides its own row. */
-export interface Surroundings {
+interface Surroundings {
   uid: string;
   ticks: Marks;
   foldedIds: string[];
@@ -57,7 +58,10 @@ function present(row: Row, surroundings: Surroundings): Message {
       'stage' in row ? STATE_AT[row.stage] : stateOf(row, surroundings.uid, surroundings.ticks),
     quote: quoteIn(row, surroundings),
     reactions: annotations.flatMap((each) =>
-      each.kind === 'reaction' && each.emoji ? { userId: each.userId, emoji: each.emoji } : [],
+      // The rules cannot count characters, so a changed app could react with words.
+      each.kind === 'reaction' && each.emoji && textLength(each.emoji) === 1
+        ? { userId: each.userId, emoji: each.emoji }
+        : [],
     ),
     votes: annotations.flatMap((each) =>
       each.kind === 'vote' && each.choices.length > 0

@@ -9,7 +9,7 @@ import {
 } from '@/domain/chat/documents';
 import { typedCollection } from '../core/collection';
 
-export type StoredConversation = ConversationDocument<Timestamp>;
+type StoredConversation = ConversationDocument<Timestamp>;
 export type StoredMessage = MessageDocument<Timestamp>;
 export type StoredReceipt = ReceiptDocument<Timestamp>;
 export type StoredSummary = SummaryDocument<Timestamp>;

@@ -15,7 +15,6 @@ export interface StoredChat extends Chat {
   position: Position;
   /** Below these, history may have gaps, and only the server has it all. */
   floors: Record<Scope, Position>;
-  needsBackfill: boolean;
   readUpTo: number;
   /** What the server has yet to be told. */
   owedReceipt: Receipt | null;

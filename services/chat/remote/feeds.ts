@@ -11,9 +11,10 @@ import {
   where,
   type Query,
   type QueryDocumentSnapshot,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import { unreachable } from '@/domain/refusal';
-import { MINUTE } from '@/domain/time';
+import { MINUTE, SECOND } from '@/domain/time';
 import { listenToQuery } from '../../listen';
 import type { Arrival, FeedName } from '../arrival';
 import type { Remote } from './references';
@@ -23,8 +24,9 @@ import { unlessRefused } from './unlessRefused';
 /** A write is stamped before it commits, so it can appear behind a later one. Never by this much. */
 export const OVERLAP = MINUTE;
 
-/** The SDK holds every document of a listener in memory, so one listener takes no more than this. */
-const PAGE_SIZE = 1000;
+// The SDK holds all of a listener's documents in memory, and goes through them at each change.
+const LIVE_PAGE_SIZE = 20;
+const CATCH_UP_PAGE_SIZE = 2500;
 
 /** Its shape is the one that its feed's reader expects. */
 type FeedDocument = QueryDocumentSnapshot<never>;
@@ -44,8 +46,12 @@ function feedQuery({ firestore, uid }: Remote, feed: FeedName) {
   return query(addressed, orderBy('updatedAt')) as Query<never>;
 }
 
-function cursorAt(feed: FeedName, last: FeedDocument | undefined): Arrival<'cursor'> {
-  return { type: 'cursor', feed, updatedAt: last ? millisOf(last.get('updatedAt')) : 0 };
+function cursorAt(
+  feed: FeedName,
+  last: FeedDocument | undefined,
+  isBehind = false,
+): Arrival<'cursor'> {
+  return { type: 'cursor', feed, updatedAt: last ? millisOf(last.get('updatedAt')) : 0, isBehind };
 }
 
 /** All that a feed holds, and then its cursor. */
@@ -66,41 +72,50 @@ export function followFeed(
   since: number,
   deliver: (arrivals: Arrival[]) => void,
 ): void {
-  // Unlike a bound, a filter also keeps out this device's own writes until the server has stamped them.
+  // Unlike a bound, a filter keeps this device's own writes out until the server has stamped them.
   const start = Timestamp.fromMillis(since - OVERLAP);
   const recent = query(feedQuery(remote, feed), where('updatedAt', '>', start));
   const fullPages: { endsAt: number; close(): void }[] = [];
 
-  function listenTo(rest: Query<never>) {
+  function listenTo(rest: Query<never>, size: number) {
     const changed = new Map<string, FeedDocument>();
+    // A catch-up that has reached the present hands over to a small page.
+    const fullAt = size === CATCH_UP_PAGE_SIZE ? LIVE_PAGE_SIZE : size;
+    let isFirst = true;
     let isFull = false;
 
+    function take({ docs }: QuerySnapshot<never>) {
+      const last = docs.at(-1);
+      const cursor = cursorAt(feed, last, isFirst && docs.length === size);
+      for (const page of remove(fullPages, ({ endsAt }) => endsAt + OVERLAP < cursor.updatedAt)) {
+        // Freeing a page takes the SDK a while, and what has just arrived goes first.
+        setTimeout(page.close, SECOND);
+      }
+      if (docs.length >= fullAt && !isFull) {
+        isFull = true;
+        fullPages.push({ endsAt: cursor.updatedAt, close });
+        // Pages grow while they fill faster than they close, so a flood needs few listeners.
+        const nextSize = cursor.isBehind ? CATCH_UP_PAGE_SIZE : LIVE_PAGE_SIZE * fullPages.length;
+        listenTo(query(recent, startAfter(last)), nextSize);
+      }
+      deliver([...Array.from(changed.values(), (each) => READERS[feed](each, remote.uid)), cursor]);
+      changed.clear();
+      isFirst = false;
+    }
+
     const close = listenToQuery(
-      query(rest, limit(PAGE_SIZE)),
+      query(rest, limit(size)),
       (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
           if (type === 'removed') changed.delete(doc.ref.path);
           else changed.set(doc.ref.path, doc);
         }
         // Until the server has confirmed a snapshot, it may have gaps.
-        if (snapshot.metadata.fromCache || changed.size === 0) return;
-
-        const last = snapshot.docs.at(-1);
-        const cursor = cursorAt(feed, last);
-        if (last && snapshot.size === PAGE_SIZE && !isFull) {
-          isFull = true;
-          fullPages.push({ endsAt: cursor.updatedAt, close });
-          listenTo(query(recent, startAfter(last)));
-        }
-        for (const page of remove(fullPages, ({ endsAt }) => endsAt + OVERLAP < cursor.updatedAt)) {
-          page.close();
-        }
-        deliver([...[...changed.values()].map((each) => READERS[feed](each, remote.uid)), cursor]);
-        changed.clear();
+        if (!snapshot.metadata.fromCache && (isFirst || changed.size > 0)) take(snapshot);
       },
       { signal: remote.signal, includeMetadataChanges: true },
     );
   }
 
-  listenTo(recent);
+  listenTo(recent, LIVE_PAGE_SIZE);
 }
