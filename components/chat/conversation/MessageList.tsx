@@ -9,11 +9,6 @@ import { LatestButton } from './LatestButton';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 
-/** The first frame has only the rows from the starting one on, so it starts this far from the end. */
-const FIRST_ROWS = 8;
-const IN_ONE_GO = { initialDrawBatchSize: FIRST_ROWS };
-const AT_END = { viewOffset: 100_000 };
-
 /** Leaves a glimpse of what came before. */
 const AT_MESSAGE = { viewOffset: -96 };
 
@@ -47,11 +42,10 @@ export function MessageList({ startId }: { startId?: string }) {
         getItemType={typeOf}
         renderItem={drawRow}
         drawDistance={250}
-        overrideProps={IN_ONE_GO}
         ListHeaderComponent={isAtEnd && !error ? null : <HistoryEdge timeline={timeline} />}
         ListHeaderComponentStyle={FLOATING}
-        initialScrollIndex={startIndex ?? Math.max(0, rows.length - FIRST_ROWS)}
-        initialScrollIndexParams={startIndex === undefined ? AT_END : AT_MESSAGE}
+        initialScrollIndex={startIndex}
+        initialScrollIndexParams={startIndex === undefined ? undefined : AT_MESSAGE}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
