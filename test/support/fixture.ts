@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { openApp, signIn, type Credentials, type PhoneOptions } from './browser';
 import { resetClock } from './clock';
+import { dropClosedBrowsers } from './dropClosedBrowsers';
 
 export { expect };
 export { expectAccessible } from './accessibility';
@@ -36,7 +37,7 @@ export const test = base.extend<Phones>({
     );
 
     await Promise.all(contexts.map((context) => context.close()));
-    await resetClock();
+    await Promise.all([resetClock(), dropClosedBrowsers()]);
     if (testInfo.status !== testInfo.expectedStatus) logged.forEach((line) => console.error(line));
     expect(uncaught, 'uncaught errors in the app').toEqual([]);
   },
