@@ -1,5 +1,5 @@
 import type { StatusColor } from '@/domain/status/status';
-import type { ActorContext } from '@/functions/src/people/connections';
+import type { ActorContext } from '@/functions/src/core/caller';
 import { postStatus } from '@/functions/src/status/posting';
 
 const SAMPLE_STATUSES: Record<string, [StatusColor, string][]> = {

@@ -6,6 +6,8 @@ export interface Device<Time> {
   name: string;
   admittedAt: Time;
   lastSeenAt?: Time;
+  /** Kept here, so that signing the device out removes it. */
+  pushAddress?: string;
 }
 
 /** A lapsed device keeps its member's data until they sign in again. A signed-out one erases it. */

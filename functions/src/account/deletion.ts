@@ -3,6 +3,7 @@ import { MINUTE } from '@/domain/time';
 import { eraseSentContent } from '../chat/erasure';
 import type { MemberContext } from '../core/caller';
 import { typedCollection } from '../core/collection';
+import { finishAll } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { deleteAuthUser } from './authUsers';
@@ -52,11 +53,14 @@ export async function erase(context: Context, uid: string): Promise<void> {
   const erasure = (await erasures(db).doc(uid).get()).data();
   if (!erasure) return;
 
-  await deleteAuthUser(auth, uid);
+  // Side by side, so that a slow or failing part leaves no connection, group or call standing.
+  await finishAll([
+    deleteAuthUser(auth, uid),
+    erasure.photoKey && media?.delete(erasure.photoKey),
+    ...Object.values(areas).map((area) => area.eraseMember?.(context, uid)),
+  ]);
+  // Last, since a long history can take more than one pass.
   if (erasure.eraseMessages) await eraseSentContent(context, uid);
-  // Each area stands on those before it, and may need their documents to find its own.
-  for (const area of Object.values(areas).reverse()) await area.eraseMember?.(context, uid);
-  if (erasure.photoKey) await media?.delete(erasure.photoKey);
   await db.recursiveDelete(profileRef(db, uid));
 }
 

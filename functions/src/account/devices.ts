@@ -1,15 +1,12 @@
 import { partition } from 'es-toolkit';
-import {
-  GrpcStatus,
-  Timestamp,
-  type QueryDocumentSnapshot,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { Timestamp, type QueryDocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 import type { DeviceStanding } from '@/domain/account/device';
 import type { MemberContext } from '../core/caller';
+import { updateIfExists } from '../core/documents';
 import type { Context, Server } from '../core/server';
+import { sha256 } from '../core/sha256';
 import { validSinceOfEach } from './authUsers';
-import { devices, lapsedDevices, sha256 } from './records';
+import { devices, lapsedDevices } from './records';
 
 /** Others may learn a device's id, but only the device itself knows the key behind it. */
 export const deviceIdOf = (deviceKey: string) => sha256(deviceKey).slice(0, 32);
@@ -44,8 +41,8 @@ export async function dropStaleDevices<Found extends QueryDocumentSnapshot>(
   return standing;
 }
 
-export async function dropStaleDevicesOf(server: Server, uid: string): Promise<void> {
-  await dropStaleDevices(server, (await devices(server.db).where('uid', '==', uid).get()).docs);
+export async function dropStaleDevicesOf(server: Server, uid: string) {
+  return dropStaleDevices(server, (await devices(server.db).where('uid', '==', uid).get()).docs);
 }
 
 export function lapseDevice(context: Context, { deviceKey }: { deviceKey: string }): Promise<void> {
@@ -95,11 +92,6 @@ export async function deviceStanding(
   return (await lapsedDevices(db).doc(deviceId).get()).exists ? 'lapsed' : 'signedOut';
 }
 
-export async function checkIn({ db, deviceId, now }: MemberContext): Promise<void> {
-  await devices(db)
-    .doc(deviceId)
-    .update({ lastSeenAt: Timestamp.fromMillis(now) })
-    .catch((error: { code?: GrpcStatus }) => {
-      if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-    });
+export function checkIn({ db, deviceId, now }: MemberContext): Promise<void> {
+  return updateIfExists(devices(db).doc(deviceId), { lastSeenAt: Timestamp.fromMillis(now) });
 }

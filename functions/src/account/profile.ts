@@ -1,9 +1,9 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Names } from '@/domain/account/profile';
-import { uploaderOf } from '@/domain/media/keys';
 import { searchFieldsOf } from '@/domain/people/search';
 import { Refusal } from '@/domain/refusal';
 import type { MemberContext } from '../core/caller';
+import { requireOwn } from '../core/ownership';
 import { shareProfile } from '../people/mirrors';
 import { requireFree } from './claims';
 import { profileRef, usernameRef } from './records';
@@ -33,9 +33,7 @@ export async function setPhoto(
   { mediaKey }: { mediaKey: string | null },
 ): Promise<void> {
   const { db, media, uid } = context;
-  if (mediaKey !== null && uploaderOf(mediaKey) !== uid) {
-    throw new Refusal('permission-denied', 'Choose a photo of your own.');
-  }
+  requireOwn(context, mediaKey);
   const former = await db.runTransaction(async (transaction) => {
     const { avatarUrl } = await requireProfile(context, transaction);
     transaction.update(profileRef(db, uid), { avatarUrl: mediaKey });

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { PrivateAccount } from '@/domain/account/profile';
 import { wrongCredentials, wrongPassword } from '@/domain/account/refusals';
 import type { MemberContext } from '../core/caller';
+import { read } from '../core/documents';
 import type { Server } from '../core/server';
 import { validSince } from './authUsers';
 import { accountRef } from './records';
@@ -26,8 +27,7 @@ export async function requireAccount(
   uid: string,
   transaction?: Transaction,
 ): Promise<PrivateAccount> {
-  const ref = accountRef(db, uid);
-  const account = (await (transaction ? transaction.get(ref) : ref.get())).data();
+  const account = (await read(accountRef(db, uid), transaction)).data();
   if (!account) throw wrongCredentials();
   return account;
 }

@@ -1,14 +1,12 @@
-import { createHash } from 'node:crypto';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import type { Device } from '@/domain/account/device';
 import type { PrivateAccount, Profile } from '@/domain/account/profile';
 import { typedCollection } from '../core/collection';
+import { sha256 } from '../core/sha256';
 
 interface Claim {
   uid: string;
 }
-
-export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
 
 export const profileRef = (db: Firestore, uid: string) =>
   typedCollection<Profile<Timestamp>>(db, 'profiles').doc(uid);

@@ -3,13 +3,10 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Conversation } from '@/domain/chat/conversation';
 import type { GroupChange } from '@/domain/chat/group';
 import { Refusal } from '@/domain/refusal';
-import type { Context } from '../core/server';
+import type { ActorContext } from '../core/caller';
 import { conversations, receiptsOf, summaryOf, typingOf } from './documents';
 import { createReceipts } from './joining';
 import { writeLine } from './lines';
-
-/** The server, acting for a member. */
-export type Actor = Context & { uid: string };
 
 export type Decide = (
   group: Conversation,
@@ -20,7 +17,7 @@ export const notInGroup = () => new Refusal('permission-denied', "You're not in 
 
 /** A leaver gets the line of their leaving: it is how their devices learn of it. */
 export function writeGroupLines(
-  actor: Actor,
+  actor: ActorContext,
   transaction: Transaction,
   { group, events }: GroupChange,
 ): void {
@@ -37,7 +34,11 @@ export function writeGroupLines(
 }
 
 /** Changes a group with its receipts, summary and lines, in one step. Gives the group as it was. */
-export function changeGroup(actor: Actor, id: string, decide: Decide): Promise<Conversation> {
+export function changeGroup(
+  actor: ActorContext,
+  id: string,
+  decide: Decide,
+): Promise<Conversation> {
   const { db } = actor;
   const now = FieldValue.serverTimestamp();
 

@@ -14,7 +14,9 @@ function sentBy(db: Firestore, uid: string, kinds: string[]) {
 /** The chat stays for the peer to read, unless the peer's account has gone too. */
 async function leaveDirectChat(context: Context, id: string, uid: string, peerId = uid) {
   const { db, media } = context;
-  await Promise.all([receiptsOf(db, id).doc(uid).delete(), typingOf(db, id).doc(uid).delete()]);
+  const withoutMarksOf = (memberId: string) =>
+    db.batch().delete(receiptsOf(db, id).doc(memberId)).delete(typingOf(db, id).doc(memberId));
+  await withoutMarksOf(uid).commit();
   if (!(await personOf(context, peerId)).isDeleted) return;
 
   await forEachDocument(messagesOf(db, id), async (document) => {
@@ -22,7 +24,8 @@ async function leaveDirectChat(context: Context, id: string, uid: string, peerId
     if (hasMedia(message)) await media?.delete(message.mediaKey);
     await document.ref.delete();
   });
-  await conversations(db).doc(id).delete();
+  // The peer's own erasure may be yet to come, and would no longer find this chat.
+  await withoutMarksOf(peerId).delete(conversations(db).doc(id)).commit();
 }
 
 export async function eraseMember(context: Context, uid: string): Promise<void> {
@@ -56,10 +59,10 @@ export async function eraseSentContent({ db, media }: Context, uid: string): Pro
       await document.ref.set({ ...envelope, kind: 'deleted', deletedForAll: true, updatedAt });
     },
   );
-  await forEachDocument(sentBy(db, uid, ['reaction']), ({ ref }) =>
-    ref.update({ emoji: null, updatedAt }),
-  );
-  await forEachDocument(sentBy(db, uid, ['vote']), ({ ref }) =>
-    ref.update({ choices: [], updatedAt }),
-  );
+  // An empty one is left alone, or each pass would send it to all its readers again.
+  await forEachDocument(sentBy(db, uid, ['reaction', 'vote']), async (document) => {
+    const { emoji, choices } = document.data();
+    if (emoji) await document.ref.update({ emoji: null, updatedAt });
+    if (choices?.length) await document.ref.update({ choices: [], updatedAt });
+  });
 }

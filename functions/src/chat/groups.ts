@@ -4,24 +4,18 @@ import type { InputOf } from '@/domain/api';
 import type { chatApi } from '@/domain/chat/api';
 import type { Conversation } from '@/domain/chat/conversation';
 import { add, drop, promote, rename, setPhoto } from '@/domain/chat/group';
-import { uploaderOf } from '@/domain/media/keys';
 import { Refusal } from '@/domain/refusal';
+import type { ActorContext } from '../core/caller';
+import { requireOwn } from '../core/ownership';
 import { requireConnected } from '../people/relations';
-import { changeGroup, notInGroup, writeGroupLines, type Actor, type Decide } from './changeGroup';
+import { changeGroup, notInGroup, writeGroupLines, type Decide } from './changeGroup';
 import { conversations, summaryOf } from './documents';
 import { createConversation } from './joining';
 
 type Input<Name extends keyof typeof chatApi> = InputOf<(typeof chatApi)[Name]>;
 
-/** A replaced photo is erased, so nobody may name another member's file. */
-function requireOwnPhoto({ uid }: Actor, photoUrl: string | null): void {
-  if (photoUrl !== null && uploaderOf(photoUrl) !== uid) {
-    throw new Refusal('permission-denied', 'Choose a photo of your own.', 'photoUrl');
-  }
-}
-
 async function addConnections(
-  actor: Actor,
+  actor: ActorContext,
   transaction: Transaction,
   group: Conversation,
   uids: string[],
@@ -32,7 +26,7 @@ async function addConnections(
   return change;
 }
 
-function changeAsAdmin(actor: Actor, conversationId: string, decide: Decide) {
+function changeAsAdmin(actor: ActorContext, conversationId: string, decide: Decide) {
   return changeGroup(actor, conversationId, (group, transaction) => {
     if (!group.memberIds.includes(actor.uid)) throw notInGroup();
     if (!group.adminIds.includes(actor.uid)) {
@@ -42,10 +36,10 @@ function changeAsAdmin(actor: Actor, conversationId: string, decide: Decide) {
   });
 }
 
-export async function createGroup(actor: Actor, input: Input<'createGroup'>): Promise<void> {
+export async function createGroup(actor: ActorContext, input: Input<'createGroup'>): Promise<void> {
   const { db, uid } = actor;
   const { conversationId: id, name, photoUrl, memberIds } = input;
-  requireOwnPhoto(actor, photoUrl);
+  requireOwn(actor, photoUrl);
 
   await db.runTransaction(async (transaction) => {
     const existing = (await transaction.get(conversations(db).doc(id))).data();
@@ -79,27 +73,33 @@ export async function createGroup(actor: Actor, input: Input<'createGroup'>): Pr
   });
 }
 
-export async function renameGroup(actor: Actor, { conversationId, name }: Input<'renameGroup'>) {
+export async function renameGroup(
+  actor: ActorContext,
+  { conversationId, name }: Input<'renameGroup'>,
+) {
   await changeAsAdmin(actor, conversationId, (group) => rename(group, name));
 }
 
 export async function setGroupPhoto(
-  actor: Actor,
+  actor: ActorContext,
   { conversationId, photoUrl }: Input<'setGroupPhoto'>,
 ) {
-  requireOwnPhoto(actor, photoUrl);
+  requireOwn(actor, photoUrl);
   const before = await changeAsAdmin(actor, conversationId, (group) => setPhoto(group, photoUrl));
   if (before.photoUrl && before.photoUrl !== photoUrl) await actor.media?.delete(before.photoUrl);
 }
 
-export async function addMembers(actor: Actor, { conversationId, memberIds }: Input<'addMembers'>) {
+export async function addMembers(
+  actor: ActorContext,
+  { conversationId, memberIds }: Input<'addMembers'>,
+) {
   await changeAsAdmin(actor, conversationId, (group, transaction) =>
     addConnections(actor, transaction, group, memberIds),
   );
 }
 
 export async function removeMember(
-  actor: Actor,
+  actor: ActorContext,
   { conversationId, memberId }: Input<'removeMember'>,
 ) {
   const event = memberId === actor.uid ? 'left' : 'removed';
@@ -107,12 +107,12 @@ export async function removeMember(
 }
 
 export async function promoteMember(
-  actor: Actor,
+  actor: ActorContext,
   { conversationId, memberId }: Input<'promoteMember'>,
 ) {
   await changeAsAdmin(actor, conversationId, (group) => promote(group, memberId));
 }
 
-export async function leaveGroup(actor: Actor, { conversationId }: Input<'leaveGroup'>) {
+export async function leaveGroup(actor: ActorContext, { conversationId }: Input<'leaveGroup'>) {
   await changeGroup(actor, conversationId, (group) => drop(group, actor.uid, 'left'));
 }

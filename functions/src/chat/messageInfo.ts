@@ -2,7 +2,8 @@ import type { InputOf } from '@/domain/api';
 import type { chatApi } from '@/domain/chat/api';
 import { tickFor, type RecipientState } from '@/domain/chat/receipts';
 import { Refusal } from '@/domain/refusal';
-import { notInGroup, type Actor } from './changeGroup';
+import type { ActorContext } from '../core/caller';
+import { notInGroup } from './changeGroup';
 import { messagesOf, receiptsOf, type StoredReceipt } from './documents';
 
 function stateOf(receipt: StoredReceipt, sentAt: number): RecipientState {
@@ -16,7 +17,7 @@ function stateOf(receipt: StoredReceipt, sentAt: number): RecipientState {
 
 /** How far one's own message has come with each of its recipients who is still a member. */
 export async function messageInfo(
-  { db, uid }: Actor,
+  { db, uid }: ActorContext,
   { conversationId, messageId }: InputOf<typeof chatApi.messageInfo>,
 ): Promise<RecipientState[]> {
   const message = (await messagesOf(db, conversationId).doc(messageId).get()).data();

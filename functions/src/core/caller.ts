@@ -12,6 +12,9 @@ export interface Callers {
 
 export type MemberContext = Context & Callers['member'];
 
+/** The server acting for a member, at their call or in their place. */
+export type ActorContext = Context & { uid: string };
+
 const signedOut = () => new Refusal('unauthenticated', "You're signed out. Sign in again.");
 
 export async function identifyCaller(

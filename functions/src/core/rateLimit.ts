@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { Timestamp } from 'firebase-admin/firestore';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { RateLimit } from '@/domain/api';
 import { Refusal } from '@/domain/refusal';
 import type { Context } from './server';
+import { sha256 } from './sha256';
 
 interface Allowance {
   used: number;
@@ -31,7 +31,7 @@ export async function spendAllowance(
   subject: string,
   limit: RateLimit,
 ): Promise<void> {
-  const ref = db.doc(`rateLimits/${createHash('sha256').update(subject).digest('hex')}`);
+  const ref = db.doc(`rateLimits/${sha256(subject)}`);
   await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data() as Allowance | undefined;
     const { used, expiresAt } =

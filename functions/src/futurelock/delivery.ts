@@ -8,7 +8,7 @@ import { personOf } from '../people/relations';
 import { copyRef, locks, readLock, seals, showToRecipient, type StoredLock } from './documents';
 import { announce, withdrawAnnouncement } from './notices';
 
-/** Longer than any function runs, so a notice is sent again only if its sender has died. */
+/** Longer than any function runs, so a notice is sent again only if it failed or its sender died. */
 const NOTICE_PATIENCE = 10 * MINUTE;
 
 /** Whether a block stood at the opening time, or either account is gone. */
@@ -61,8 +61,8 @@ export async function settle(context: Context, id: string): Promise<void> {
     settleIn(context, transaction, id),
   );
   if (!released) return;
-  await announce(context, id, released);
-  await seals(context.db).doc(id).update({ noticeOverdueAt: null });
+  const wentOut = await announce(context, id, released);
+  if (wentOut) await seals(context.db).doc(id).update({ noticeOverdueAt: null });
 }
 
 export async function releaseDue(context: Context): Promise<void> {

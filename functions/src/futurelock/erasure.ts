@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '@/domain/refusal';
+import type { ActorContext } from '../core/caller';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
-import type { ActorContext } from '../people/connections';
 import { copyRef, locks, readLock, seals, type StoredLock } from './documents';
 
 function eraseDocuments({ db }: Context, transaction: Transaction, id: string, lock: StoredLock) {

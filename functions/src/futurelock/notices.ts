@@ -8,12 +8,12 @@ import type { StoredLock } from './documents';
 
 const noticeIdOf = (id: string) => `futurelock-${id}`;
 
-export async function announce(context: Context, id: string, lock: StoredLock): Promise<void> {
+export async function announce(context: Context, id: string, lock: StoredLock): Promise<boolean> {
   const sender = isNoteToSelf(lock)
     ? 'your past self'
     : await displayNameOf(context, lock.senderId);
   const age = formatDistanceStrict(context.now, lock.createdAt.toMillis());
-  await notify(context, [lock.recipientId], {
+  return notify(context, [lock.recipientId], {
     kind: 'futurelock',
     id: noticeIdOf(id),
     title: `A FutureLock from ${sender}`,

@@ -1,7 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { LockContent } from '@/domain/futurelock/lock';
 import { Refusal } from '@/domain/refusal';
-import type { ActorContext } from '../people/connections';
+import type { ActorContext } from '../core/caller';
 import { hasBlocked } from '../people/relations';
 import { settle } from './delivery';
 import { locks, readLock, showToRecipient, type StoredLock } from './documents';

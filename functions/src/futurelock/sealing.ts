@@ -2,9 +2,9 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { InputOf } from '@/domain/api';
 import type { futureLockApi } from '@/domain/futurelock/api';
 import { checkOpenDay, opensAtFor } from '@/domain/futurelock/opensAt';
-import { uploaderOf } from '@/domain/media/keys';
 import { Refusal } from '@/domain/refusal';
-import type { ActorContext } from '../people/connections';
+import type { ActorContext } from '../core/caller';
+import { requireOwn } from '../core/ownership';
 import { requireConnected } from '../people/relations';
 import { locks, seals, showToRecipient, type StoredLock } from './documents';
 import { sealEnvelope } from './envelope';
@@ -21,12 +21,7 @@ export async function sealLock(
   { id, revision, recipientId, day, zone, text, attachment }: InputOf<typeof futureLockApi.seal>,
 ): Promise<void> {
   const { db, uid: senderId, now } = context;
-  if (
-    !id.startsWith(`${senderId}_`) ||
-    (attachment && uploaderOf(attachment.mediaKey) !== senderId)
-  ) {
-    throw new Refusal('permission-denied', 'You can seal only what is your own.');
-  }
+  requireOwn(context, id, attachment?.mediaKey);
 
   const sealed = await db.runTransaction(async (transaction) => {
     // A repeat succeeds even if its day has come, or the connection has ended, in the meantime.

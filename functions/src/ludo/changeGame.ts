@@ -37,7 +37,8 @@ export async function changeGame(
     }
     return { before: game, after: changed };
   });
-  if (before?.state === 'inviting') await setTimer(context, after);
+  // The game has started by now, and the sweep stands in for a timer that could not be set.
+  if (before?.state === 'inviting') await setTimer(context, after).catch(context.reportError);
   await tellPlayers(context, before, after);
   return after;
 }

@@ -9,23 +9,24 @@ import {
 } from '@/domain/ludo/invitation';
 import { notOpen } from '@/domain/ludo/refusals';
 import { Refusal } from '@/domain/refusal';
+import type { ActorContext } from '../core/caller';
 import { requireConnected } from '../people/relations';
 import { changeGame } from './changeGame';
-import type { Input, PlayerContext } from './request';
+import type { Input } from './request';
 
-function openInvitation({ uid, now }: PlayerContext, game: Game): Invitation {
+function openInvitation({ uid, now }: ActorContext, game: Game): Invitation {
   if (game.state === 'inviting' && game.playerIds.includes(uid) && now < game.deadline) return game;
   throw notOpen();
 }
 
-function hostedInvitation(context: PlayerContext, game: Game): Invitation {
+function hostedInvitation(context: ActorContext, game: Game): Invitation {
   const invitation = openInvitation(context, game);
   if (invitation.hostId === context.uid) return invitation;
   throw new Refusal('permission-denied', 'Only the host can do that.');
 }
 
 async function changeAsHost(
-  context: PlayerContext,
+  context: ActorContext,
   gameId: string,
   change: (invitation: Invitation, transaction: Transaction) => Game | Promise<Game>,
 ): Promise<void> {
@@ -35,20 +36,20 @@ async function changeAsHost(
   if (!changed) throw notOpen();
 }
 
-export function invite(context: PlayerContext, { gameId, inviteeIds }: Input<'invite'>) {
+export function invite(context: ActorContext, { gameId, inviteeIds }: Input<'invite'>) {
   return changeAsHost(context, gameId, async (game, transaction) => {
     await requireConnected(context, context.uid, inviteeIds, transaction);
     return withInvitees(game, inviteeIds, context.now);
   });
 }
 
-export function drop(context: PlayerContext, { gameId, guestId }: Input<'drop'>) {
+export function drop(context: ActorContext, { gameId, guestId }: Input<'drop'>) {
   return changeAsHost(context, gameId, (game) =>
     guestId === game.hostId ? game : withoutGuest(game, guestId),
   );
 }
 
-export function choosePartner(context: PlayerContext, { gameId, guestId }: Input<'choosePartner'>) {
+export function choosePartner(context: ActorContext, { gameId, guestId }: Input<'choosePartner'>) {
   return changeAsHost(context, gameId, (game) => withPartner(game, guestId));
 }
 
@@ -59,7 +60,7 @@ function hasAdded(game: Game, uid: string, salt: string): boolean {
   return added === salt;
 }
 
-export async function join(context: PlayerContext, { gameId, salt }: Input<'join'>) {
+export async function join(context: ActorContext, { gameId, salt }: Input<'join'>) {
   const { uid } = context;
   const joined = await changeGame(context, gameId, async (game, { transaction }) => {
     if (hasAdded(game, uid, salt)) return game;
@@ -71,7 +72,7 @@ export async function join(context: PlayerContext, { gameId, salt }: Input<'join
 }
 
 /** The host's random value comes only now, so that it too follows the publishing of the hash. */
-export async function start(context: PlayerContext, { gameId, salt }: Input<'start'>) {
+export async function start(context: ActorContext, { gameId, salt }: Input<'start'>) {
   const started = await changeGame(context, gameId, (game) =>
     hasAdded(game, context.uid, salt)
       ? game

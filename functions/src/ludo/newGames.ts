@@ -7,19 +7,20 @@ import { emptyTable, withInvitees, withPartner } from '@/domain/ludo/invitation'
 import { areOneSide } from '@/domain/ludo/play';
 import { notOpen } from '@/domain/ludo/refusals';
 import { Refusal } from '@/domain/refusal';
+import type { ActorContext } from '../core/caller';
 import { areConnected, requireConnected } from '../people/relations';
 import { games, seeds, writeGame } from './documents';
 import { tellPlayers } from './notices';
-import type { Input, PlayerContext } from './request';
+import type { Input } from './request';
 
 type NewGame = Input<'create'> & { partnerId?: string };
 
-async function readGame({ db }: PlayerContext, transaction: Transaction, id: string) {
+async function readGame({ db }: ActorContext, transaction: Transaction, id: string) {
   const stored = (await transaction.get(games(db).doc(id))).data();
   return stored && fromStored(stored);
 }
 
-function openTable(context: PlayerContext, transaction: Transaction, request: NewGame): Game {
+function openTable(context: ActorContext, transaction: Transaction, request: NewGame): Game {
   const { db, uid: hostId, now } = context;
   const { gameId: id, mode, inviteeIds, partnerId } = request;
   const seed = randomBytes(32).toString('hex');
@@ -30,7 +31,7 @@ function openTable(context: PlayerContext, transaction: Transaction, request: Ne
   return game;
 }
 
-export async function createGame(context: PlayerContext, request: NewGame): Promise<void> {
+export async function createGame(context: ActorContext, request: NewGame): Promise<void> {
   const created = await context.db.runTransaction(async (transaction) => {
     const existing = await readGame(context, transaction, request.gameId);
     if (existing?.hostId === context.uid) return null;
@@ -43,7 +44,7 @@ export async function createGame(context: PlayerContext, request: NewGame): Prom
 
 /** The same mode and teams, with those of the players whom the caller may invite. */
 export async function offerRematch(
-  context: PlayerContext,
+  context: ActorContext,
   { gameId, rematchId }: Input<'rematch'>,
 ): Promise<Game> {
   const { db, uid } = context;

@@ -3,13 +3,14 @@ import { recordEvent, type StartedGame } from '@/domain/ludo/game';
 import type { PlayEvent } from '@/domain/ludo/play';
 import { notOpen } from '@/domain/ludo/refusals';
 import { eventsOfRoll } from '@/domain/ludo/rules';
+import type { ActorContext } from '../core/caller';
 import { changeGame } from './changeGame';
 import { afterDeadline } from './deadlines';
-import type { Input, PlayerContext } from './request';
+import type { Input } from './request';
 
 /** An answer to an earlier state does nothing. One that is late is a timeout, timer or no timer. */
 async function answerTurn(
-  context: PlayerContext,
+  context: ActorContext,
   { gameId, stateNumber }: Input<'roll'>,
   eventsOf: (game: StartedGame, seed: string) => PlayEvent[],
 ): Promise<void> {
@@ -22,12 +23,12 @@ async function answerTurn(
   });
 }
 
-export function roll(context: PlayerContext, input: Input<'roll'>) {
+export function roll(context: ActorContext, input: Input<'roll'>) {
   return answerTurn(context, input, (game, seed) =>
     eventsOfRoll(game, context.uid, rollDie({ ...game, seed }, game.rollCount)),
   );
 }
 
-export function move(context: PlayerContext, input: Input<'move'>) {
+export function move(context: ActorContext, input: Input<'move'>) {
   return answerTurn(context, input, () => [{ kind: 'move', uid: context.uid, token: input.token }]);
 }

@@ -11,12 +11,11 @@ import {
 import { cardOf, type Person } from '@/domain/people/person';
 import { Refusal } from '@/domain/refusal';
 import { openDirectChat } from '../chat/joining';
+import type { ActorContext } from '../core/caller';
 import type { Context } from '../core/server';
 import { liveStatusesOf } from '../status/statuses';
 import { connectionRef, friendsOf } from './documents';
 import { hasBlocked, personOf } from './relations';
-
-export type ActorContext = Context & { uid: string };
 
 function toDocument(connection: Connection, now: number): ConnectionDocument {
   const { requesterId, addresseeId, status, createdAt, respondedAt, waitsUntil } = connection;

@@ -9,9 +9,12 @@ export interface SearchableProfile extends Card {
   searchKeys?: Record<string, boolean>;
 }
 
-interface Block {
+export interface BlockPair {
   blockerId: string;
   blockedId: string;
+}
+
+interface Block extends BlockPair {
   createdAt: Timestamp;
 }
 
@@ -31,3 +34,6 @@ export const blocks = (db: Firestore) => typedCollection<Block>(db, 'blocks');
 
 export const blockRef = (db: Firestore, blockerId: string, blockedId: string) =>
   blocks(db).doc(`${blockerId}_${blockedId}`);
+
+/** Each is written with a block or its removal, and stands until every area has acted on that. */
+export const blockChanges = (db: Firestore) => typedCollection<BlockPair>(db, 'blockChanges');

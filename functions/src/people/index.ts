@@ -2,7 +2,7 @@ import { peopleApi } from '@/domain/people/api';
 import type { Area } from '../core/area';
 import { serve } from '../core/serve';
 import { registerAddress } from '../push/addresses';
-import { block, unblock } from './blocks';
+import { block, finishBlockChanges, unblock } from './blocks';
 import { eraseRelations } from './erasure';
 import { fileReport } from './reports';
 import { takeStep } from './requests';
@@ -23,5 +23,6 @@ export const people: Area = {
       registerForPush: registerAddress,
     }),
   }),
+  sweep: finishBlockChanges,
   eraseMember: eraseRelations,
 };

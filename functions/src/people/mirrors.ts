@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { GrpcStatus, type DocumentData } from 'firebase-admin/firestore';
+import type { DocumentData } from 'firebase-admin/firestore';
 import { cardOf } from '@/domain/people/person';
+import { updateIfExists } from '../core/documents';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { friendsOf } from './documents';
@@ -18,13 +19,7 @@ export async function updateMirrors(
   let copied: DocumentData | undefined;
   for (let fields = await readFields(); !isEqual(fields, copied); fields = await readFields()) {
     await forEachDocument(friendsOf(db, uid), (friend) =>
-      friendsOf(db, friend.id)
-        .doc(uid)
-        .update(fields)
-        .catch((error: Error & { code?: GrpcStatus }) => {
-          // The connection ended meanwhile.
-          if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-        }),
+      updateIfExists(friendsOf(db, friend.id).doc(uid), fields),
     );
     copied = fields;
   }

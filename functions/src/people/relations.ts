@@ -1,15 +1,11 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { toPerson, type Person } from '@/domain/people/person';
 import { Refusal } from '@/domain/refusal';
+import { read } from '../core/documents';
 import type { Server } from '../core/server';
 import { blockRef, connectionRef, profiles } from './documents';
 
 type Store = Pick<Server, 'db'>;
-
-/** Read in a transaction, an answer holds until that commits. */
-function read<Data>(ref: DocumentReference<Data>, transaction?: Transaction) {
-  return transaction ? transaction.get(ref) : ref.get();
-}
 
 /** A block ends the connection, so two who are connected have not blocked each other. */
 export async function areConnected({ db }: Store, a: string, b: string, transaction?: Transaction) {

@@ -4,7 +4,7 @@ import { hasMedia, isAnnotation, textOf } from '@/domain/chat/content';
 import type { peopleApi } from '@/domain/people/api';
 import { Refusal } from '@/domain/refusal';
 import { messagesOf } from '../chat/documents';
-import type { ActorContext } from './connections';
+import type { ActorContext } from '../core/caller';
 import { personOf } from './relations';
 
 type Report = InputOf<typeof peopleApi.report>;

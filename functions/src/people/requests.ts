@@ -1,8 +1,9 @@
 import { pairId } from '@/domain/ids';
 import { linkTo } from '@/domain/links';
 import type { ConnectionStep } from '@/domain/people/connection';
+import type { ActorContext } from '../core/caller';
 import { notify, withdrawNotice } from '../push/notify';
-import { moveConnection, type ActorContext } from './connections';
+import { moveConnection } from './connections';
 import { displayNameOf } from './relations';
 
 type Move = Awaited<ReturnType<typeof moveConnection>>;

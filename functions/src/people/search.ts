@@ -3,7 +3,7 @@ import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { toPerson, type Person } from '@/domain/people/person';
 import { asUsername, MAX_MATCHES, searchKeysFor } from '@/domain/people/search';
 import { foldForSearch } from '@/domain/text';
-import type { ActorContext } from './connections';
+import type { ActorContext } from '../core/caller';
 import { blocks, profiles, type SearchableProfile } from './documents';
 
 /** Those of `uids` who are on either side of a block with the searcher. */

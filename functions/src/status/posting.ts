@@ -1,6 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { InputOf } from '@/domain/api';
-import { uploaderOf } from '@/domain/media/keys';
 import { checkVideoLength } from '@/domain/media/limits';
 import { Refusal } from '@/domain/refusal';
 import type { statusApi } from '@/domain/status/api';
@@ -10,7 +9,8 @@ import {
   MAX_STATUS_VIDEO_SEC,
   mediaKeyOf,
 } from '@/domain/status/status';
-import type { ActorContext } from '../people/connections';
+import type { ActorContext } from '../core/caller';
+import { requireOwn } from '../core/ownership';
 import { liveStatusesOf, shareStatuses, statuses } from './statuses';
 
 /** Posting an id again, as after a lost answer, replaces its content and keeps its times. */
@@ -20,9 +20,7 @@ export async function postStatus(
 ): Promise<void> {
   const { db, uid, now } = context;
   const mediaKey = mediaKeyOf(content);
-  if (!id.startsWith(`${uid}_`) || (mediaKey && uploaderOf(mediaKey) !== uid)) {
-    throw new Refusal('permission-denied', 'You can post only your own status.');
-  }
+  requireOwn(context, id, mediaKey);
   if (content.kind === 'video') checkVideoLength(content.durationSec, MAX_STATUS_VIDEO_SEC);
 
   const ref = statuses(db).doc(id);

@@ -100,7 +100,7 @@ test(
 );
 
 test('the sweep finishes an erasure that was cut short, sent messages included', LONG, async () => {
-  const { member, words } = await createBusyMember();
+  const { member, words, groupId } = await createBusyMember();
   const { uid, username, contact } = member;
   const failing = {
     ...(await serverContext()),
@@ -115,6 +115,8 @@ test('the sweep finishes an erasure that was cut short, sent messages included',
   await expect(erase(failing, uid)).rejects.toThrow();
   expect(Object.keys((await db.doc(`profiles/${uid}`).get()).data())).toEqual(['deletedAt']);
   expect(await filesFrom(member)).toHaveLength(4);
+  expect(await documentsHolding(namesOf(member))).toEqual([]);
+  expect((await db.doc(`conversations/${groupId}`).get()).get('memberIds')).not.toContain(uid);
   const successor = await createMember({ username, contact });
 
   await moveClock(10 * MINUTE);

@@ -2,8 +2,10 @@ import { doc, getDoc } from 'firebase/firestore';
 import { afterEach, expect, test } from 'vitest';
 import { accountApi } from '@/domain/account/api';
 import { peopleApi } from '@/domain/people/api';
+import { admitDevice } from '@/functions/src/account/admission';
+import { replaceCredentials } from '@/functions/src/account/authUsers';
 import { deviceIdsOf, launchApp, passwordHolder, signedInApp } from '@/test/support/accountApp';
-import { auth, db } from '@/test/support/admin';
+import { auth, db, serverContext } from '@/test/support/admin';
 import { admit, stopClients } from '@/test/support/client';
 import { waitForCode } from '@/test/support/inbox';
 import { codeOtherThan, createMember, newDetails } from '@/test/support/members';
@@ -30,6 +32,15 @@ test('a suspended member is told so', async () => {
   const member = await createMember();
   await auth.updateUser(member.uid, { disabled: true });
   await expect((await launchApp()).account.signIn(member)).rejects.toThrow('suspended');
+});
+
+test('a sign-in that a change of password overtakes admits no device', async () => {
+  const { uid, contact } = await createMember();
+  const applicant = { uid, deviceName, hasCode: false, provedAt: Date.now() };
+  await replaceCredentials(auth, uid, { contact, password: 'another one 2' });
+
+  await expect(admitDevice(await serverContext(), applicant)).rejects.toThrow(/^Wrong e-mail/);
+  expect(await deviceIdsOf({ uid })).toEqual([]);
 });
 
 test('with two-step on, the password alone reads nothing and calls nothing', async () => {

@@ -6,6 +6,8 @@ import { newGroup, post, watch } from '@/test/support/chat';
 import { openPhone } from '@/test/support/client';
 import { localPhoto } from '@/test/support/mediaFiles';
 import { isStored } from '@/test/support/mediaStore';
+import { createMember } from '@/test/support/members';
+import { connect } from '@/test/support/people';
 
 test('an erased member leaves only sent messages, and can have those emptied too', async () => {
   const [a, b, c, groupId] = await newGroup();
@@ -41,9 +43,26 @@ test('an erased member leaves only sent messages, and can have those emptied too
   await expect.poll(() => direct.messages()[0].reactions).toEqual([]);
   expect(await isStored(mediaKey)).toBe(false);
 
+  const writeTimes = async () =>
+    (await db.collection(`conversations/${id}/messages`).get()).docs.map((each) => each.updateTime);
+  const afterFirstPass = await writeTimes();
+  await eraseSentContent(context, a.uid);
+  expect(await writeTimes()).toEqual(afterFirstPass);
+
   await ben.kill();
   await db.doc(`profiles/${a.uid}`).delete();
   await eraseMember(context, b.uid);
   expect(await sizes()).toEqual([0, 0, 0, 0]);
   expect((await db.doc(`conversations/${id}`).get()).exists).toBe(false);
+});
+
+test('two who delete their accounts at once leave no receipt behind', async () => {
+  const [ana, ben] = await Promise.all([createMember(), createMember()]);
+  await connect(ana, ben);
+  const receipts = db.collection(`conversations/${pairId(ana.uid, ben.uid)}/receipts`);
+  expect((await receipts.get()).size).toBe(2);
+
+  for (const { uid } of [ana, ben]) await db.doc(`profiles/${uid}`).delete();
+  for (const { uid } of [ana, ben]) await eraseMember(await serverContext(), uid);
+  expect((await receipts.get()).size).toBe(0);
 });

@@ -1,9 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { futureLockApi } from '@/domain/futurelock/api';
 import { DAY, HOUR } from '@/domain/time';
 import { settle } from '@/functions/src/futurelock/delivery';
 import { openLock } from '@/functions/src/futurelock/opening';
+import { unblock as liftBlock } from '@/functions/src/people/blocks';
 import { db, server, serverContext } from '@/test/support/admin';
 import { admit } from '@/test/support/client';
 import { moveClockTo, runSweep } from '@/test/support/clock';
@@ -32,6 +33,7 @@ async function newFriends() {
   await newInbox();
 }
 
+const outage = () => Promise.reject(new Error('The service is down.'));
 const settleAt = (now, { id }) => settle({ ...server, now }, id);
 const openAt = (now, letter) => openLock({ ...server, now, uid: ben.uid }, letter);
 const listedForBen = async () =>
@@ -102,6 +104,18 @@ describe('a block by the recipient', () => {
     await unblock(ben, ana);
     expect(await listedForBen()).toEqual([letter.id]);
     expect(await writtenAt()).toEqual(before);
+    expect(await openAt(letter.opensAt, letter)).toMatchObject({ text: SECRET_TEXT });
+  });
+
+  test('holds nothing back after an unblocking that was cut short', async () => {
+    const letter = await seal(ana, ben);
+    await block(ben, ana);
+    const context = await serverContext();
+    const futurelock = { ...server.areas.futurelock, onBlockChange: outage };
+    const areas = { ...server.areas, futurelock };
+    await liftBlock({ ...context, areas, reportError: vi.fn(), uid: ben.uid }, ana.uid);
+
+    await server.areas.people.sweep(context);
     expect(await openAt(letter.opensAt, letter)).toMatchObject({ text: SECRET_TEXT });
   });
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { execa } from 'execa';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '@/domain/time';
 import { releaseDue, settle } from '@/functions/src/futurelock/delivery';
 import { openEnvelope } from '@/functions/src/futurelock/envelope';
@@ -33,7 +33,7 @@ test('after an outage the sweep releases more than a page, past one that is brok
   expect(await countReleased(db)).toBe(104);
 });
 
-test('a notice that died with its server is sent by a later sweep', async () => {
+test('a notice that died with its server, or that the push service refused, is sent by a later sweep', async () => {
   const ana = await createMember();
   const inbox = await pushInbox(ana);
   const { id } = await seal(ana, ana, { daysAgo: 9, day: dayIn(-1) });
@@ -46,7 +46,12 @@ test('a notice that died with its server is sent by a later sweep', async () => 
     await releaseDue({ ...server, now: now + minutes * MINUTE });
     return (await inbox.pushes()).length;
   };
-  expect([await pushesAfter(1), await pushesAfter(11), await pushesAfter(30)]).toEqual([0, 1, 1]);
+  expect(await pushesAfter(1)).toBe(0);
+
+  const send = vi.fn().mockRejectedValue(new Error('The service is down.'));
+  await settle({ ...server, now: now + 11 * MINUTE, push: { send }, reportError: vi.fn() }, id);
+  expect(send).toHaveBeenCalledOnce();
+  expect([await pushesAfter(22), await pushesAfter(40)]).toEqual([1, 1]);
 });
 
 test("after the operator's rewrap, the new secret alone opens what the old one sealed", async () => {

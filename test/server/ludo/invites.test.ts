@@ -1,8 +1,9 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { ludoApi } from '@/domain/ludo/api';
 import { MINUTE } from '@/domain/time';
 import { ludo } from '@/functions/src/ludo';
 import { seeds } from '@/functions/src/ludo/documents';
+import { start as startGame } from '@/functions/src/ludo/invites';
 import { db, serverContext } from '@/test/support/admin';
 import { admit, randomId } from '@/test/support/client';
 import { moveClock } from '@/test/support/clock';
@@ -176,4 +177,16 @@ describe('when people part', () => {
     await playUntil(running);
     expect((await storedGame(running)).state).toBe('finished');
   });
+});
+
+test('a game starts, and says so, even if its timer cannot be set', async () => {
+  const [host, guest] = await createPlayers(2);
+  const gameId = await inviteTo('classic', [host, guest]);
+  await join(await admit(guest), gameId);
+  const inbox = await pushInbox(guest);
+  const timers = { schedule: () => Promise.reject(new Error('The queue is down.')) };
+  const context = { ...(await serverContext()), uid: host.uid, timers, reportError: vi.fn() };
+
+  await startGame(context, { gameId, salt: randomId() });
+  expect(await inbox.notices()).toMatchObject([{ body: 'The game has started.' }]);
 });

@@ -94,13 +94,16 @@ test('to the blocked member, a block looks just like a removal', async () => {
   expect(await inbox.pushes()).toEqual([]);
 });
 
-test('a block reaches every area, again when it is repeated after a failure', async () => {
+test('a block reaches every area, through the sweep if one of them fails', async () => {
   const context = await serverContext();
   const onBlockChange = vi.fn().mockRejectedValueOnce(new Error('cut short'));
   const areas = { ...context.areas, ludo: { ...context.areas.ludo, onBlockChange } };
 
-  await expect(block({ ...context, areas, uid: ana.uid }, ben.uid)).rejects.toThrow('cut short');
-  await block({ ...context, areas, uid: ana.uid }, ben.uid);
+  const reportError = vi.fn();
+  await block({ ...context, areas, reportError, uid: ana.uid }, ben.uid);
+  expect(reportError).toHaveBeenCalledOnce();
+  await areas.people.sweep({ ...context, areas });
+  await areas.people.sweep({ ...context, areas });
 
   const change = { blockerId: ana.uid, blockedId: ben.uid, isBlocked: true };
   expect(onBlockChange.mock.calls.map(([, told]) => told)).toEqual([change, change]);

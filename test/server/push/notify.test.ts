@@ -80,6 +80,15 @@ test('255 recipients make one send, of a shortened text', async () => {
   expect(deliveries[0].push.notice.body).toHaveLength(180);
 });
 
+test('a push stays under 4 KB, however many bytes its characters take', async () => {
+  const ana = await createMember();
+  const inbox = await pushInbox(ana);
+  await tell(ana, { title: `Ana${'\u0301'.repeat(700)}`, body: '👨‍👩‍👧‍👦'.repeat(180) });
+  const [push] = await inbox.pushes();
+  expect(Buffer.byteLength(JSON.stringify(push))).toBeLessThan(4000);
+  expect(push.notice).toMatchObject({ title: 'An…', body: `${'👨‍👩‍👧‍👦'.repeat(39)}…` });
+});
+
 test('a failing sender is reported, and fails nothing else', async () => {
   const ana = await createMember();
   await pushInbox(ana);
