@@ -1,5 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useConfirm } from './useOverlays';
+import { useConfirm, type Question } from './useOverlays';
+
+export function discardQuestion(title: string): Question {
+  return { title, confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true };
+}
 
 /** Asks before a screen with unsaved work is left, by any button or gesture. */
 export function useDiscardGuard(hasUnsavedWork: boolean, title: string) {
@@ -7,7 +11,6 @@ export function useDiscardGuard(hasUnsavedWork: boolean, title: string) {
   const confirm = useConfirm();
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    const question = { title, confirmLabel: 'Discard', cancelLabel: 'Keep editing', danger: true };
-    if (await confirm(question)) navigation.dispatch(data.action);
+    if (await confirm(discardQuestion(title))) navigation.dispatch(data.action);
   });
 }

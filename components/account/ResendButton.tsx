@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { describeError } from '@/domain/refusal';
 import { useCooldown } from '@/hooks/account/useCooldown';
+import { useAction } from '@/hooks/useAction';
 import { formatDuration } from '@/utils/durations';
 import { Button, Text, useToast } from '../ui';
 
@@ -10,13 +9,10 @@ const COOLDOWN_SECONDS = 30;
 export function ResendButton({ resend }: { resend(): Promise<unknown> }) {
   const toast = useToast();
   const { secondsLeft, restart } = useCooldown(COOLDOWN_SECONDS);
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => resend(),
-    onSuccess() {
-      restart();
-      toast('A new code is on its way.', 'success');
-    },
-    onError: (error) => toast(describeError(error), 'error'),
+  const { run, isPending } = useAction(async () => {
+    await resend();
+    restart();
+    toast('A new code is on its way.', 'success');
   });
 
   if (secondsLeft > 0) {
@@ -26,7 +22,5 @@ export function ResendButton({ resend }: { resend(): Promise<unknown> }) {
       </Text>
     );
   }
-  return (
-    <Button variant="plain" label="Send a new code" busy={isPending} onPress={() => mutate()} />
-  );
+  return <Button variant="plain" label="Send a new code" busy={isPending} onPress={() => run()} />;
 }

@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { accountApi } from '@/domain/account/api';
 import type { Local, Visual } from '@/domain/media/types';
-import { describeError, toRefusal } from '@/domain/refusal';
+import { toRefusal } from '@/domain/refusal';
 import { useMediaPicker } from '../media/useMediaPicker';
-import { useToast } from '../useOverlays';
+import { useAction } from '../useAction';
 import { useSession } from '../useSession';
 
 export function useProfilePhoto() {
   const { call, media } = useSession();
-  const toast = useToast();
 
   async function save(picked?: Local<Visual>) {
     const photo = picked && (await media.publish(picked));
@@ -19,11 +17,8 @@ export function useProfilePhoto() {
     });
   }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: save,
-    onError: (error) => toast(describeError(error), 'error'),
-  });
-  const picker = useMediaPicker({ avatar: true, onPicked: ([photo]) => photo && mutate(photo) });
+  const { run, isPending } = useAction(save);
+  const picker = useMediaPicker({ avatar: true, onPicked: ([photo]) => photo && run(photo) });
 
-  return { picker, remove: () => mutate(undefined), isBusy: isPending || picker.isPreparing };
+  return { picker, remove: () => run(undefined), isBusy: isPending || picker.isPreparing };
 }

@@ -1,27 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { letterSchema } from '@/domain/futurelock/api';
-import { hasContent, type Letter } from '@/domain/futurelock/letter';
+import type { Letter } from '@/domain/futurelock/letter';
 import type { Local, Visual } from '@/domain/media/types';
 import { useMediaPicker } from '../media/useMediaPicker';
+import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useAttempt } from '../useAttempt';
+import { discardQuestion } from '../useDiscardGuard';
 import { useConfirm } from '../useOverlays';
 import { useSession } from '../useSession';
-
-/** What the composer starts from. A draft that has been begun keeps its own recipient. */
-export function useStoredLetter(suggestedId?: string) {
-  const { futureLocks } = useSession();
-  return useQuery({
-    queryKey: ['futurelock', 'draft', suggestedId],
-    async queryFn(): Promise<Letter> {
-      const { id, revision, ...letter } = await futureLocks.drafts.read();
-      return suggestedId && !hasContent(letter) ? { ...letter, recipientId: suggestedId } : letter;
-    },
-    gcTime: 0,
-  });
-}
 
 /** The composer's form. Every change goes into the draft at once. */
 export function useComposer(stored: Letter) {
@@ -42,16 +30,13 @@ export function useComposer(stored: Letter) {
     save();
   }
 
-  const attaching = useMutation({
-    mutationFn: async (file: Local<Visual>) =>
-      change({ attachment: await attachments.encrypt(file) }),
-  });
-  const picker = useMediaPicker({
-    onPicked: ([file]) => file && attempt(attaching.mutateAsync(file)),
-  });
+  const attaching = useAction(async (file: Local<Visual>) =>
+    change({ attachment: await attachments.encrypt(file) }),
+  );
+  const picker = useMediaPicker({ onPicked: ([file]) => file && attaching.run(file) });
 
   async function discard() {
-    if (await confirm({ title: 'Discard this draft?', confirmLabel: 'Discard', danger: true })) {
+    if (await confirm(discardQuestion('Discard this draft?'))) {
       await attempt(drafts.discard().then(navigation.goBack));
     }
   }

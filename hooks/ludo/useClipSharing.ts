@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { selectClip } from '@/features/ludo/slice';
 import type { ClipJob } from '@/services/ludo/clipEncoder';
+import { useAction } from '../useAction';
 import { useLiveState } from '../useLiveState';
 import { useSession } from '../useSession';
-import { useGameAction } from './useGameAction';
 
 /** While `job` is set, the screen must show the clip encoder with it. */
 export function useClipSharing(gameId: string) {
@@ -19,7 +19,7 @@ export function useClipSharing(gameId: string) {
     ).finally(() => setJob(undefined));
   }
 
-  const share = useGameAction(async () => {
+  const share = useAction(async () => {
     const uri = await ludo.recorder.videoOf(gameId, encode);
     await adapters.shareSheet.share({ uri, contentType: 'video/mp4', name: 'Ludo.mp4' });
   });

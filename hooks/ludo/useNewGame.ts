@@ -3,9 +3,9 @@ import { ludoApi, MAX_INVITEES } from '@/domain/ludo/api';
 import { MIN_PLAYERS } from '@/domain/ludo/invitation';
 import type { Routes } from '@/types/routes';
 import { useConnections } from '../people/useConnections';
+import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useSession } from '../useSession';
-import { useGameAction } from './useGameAction';
 
 export function useNewGame(preset: Routes['NewLudoGame'] = {}) {
   const { call, randomId } = useSession();
@@ -19,7 +19,7 @@ export function useNewGame(preset: Routes['NewLudoGame'] = {}) {
   // Whoever stops being a connection leaves the list, and could not be unticked.
   const inviteeIds = chosenIds.filter((chosen) => connections.some(({ uid }) => uid === chosen));
 
-  const create = useGameAction(async () => {
+  const create = useAction(async () => {
     await call(ludoApi.create, { gameId, mode, inviteeIds });
     if (navigation.isFocused()) navigation.replace('LudoGame', { gameId });
   });

@@ -1,10 +1,10 @@
 import type { StartedGame } from '@/domain/ludo/game';
 import { selectIsLive } from '@/features/ludo/slice';
+import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLiveState } from '../useLiveState';
 import { useToast } from '../useOverlays';
 import { useSession } from '../useSession';
-import { useGameAction } from './useGameAction';
 
 export function useRematch(game: StartedGame) {
   const { ludo, uid } = useSession();
@@ -12,7 +12,7 @@ export function useRematch(game: StartedGame) {
   const toast = useToast();
   const isOffered = useLiveState((state) => selectIsLive(state, game.rematchId));
 
-  const action = useGameAction(async () => {
+  const action = useAction(async () => {
     const { id, hostId, playerIds } = await ludo.rematch(game.id);
     const isShort = !isOffered && hostId === uid && playerIds.length < game.playerIds.length;
     if (isShort) toast('Only your connections were invited.');

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { discardQuestion } from '../useDiscardGuard';
 import { useConfirm } from '../useOverlays';
 import type { Local, Visual } from '@/domain/media/types';
 import { isBlank } from '@/domain/text';
@@ -32,7 +33,7 @@ export function usePreview({ items: picked, onSend, onClose }: PreviewOptions) {
   }
 
   async function close() {
-    const question = { title: 'Discard this message?', confirmLabel: 'Discard', danger: true };
+    const question = discardQuestion('Discard this message?');
     if (!isBlank(caption) && !(await confirm(question))) return;
     items.forEach(discard);
     reset();

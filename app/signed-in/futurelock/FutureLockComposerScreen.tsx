@@ -1,7 +1,7 @@
 import { LetterForm } from '@/components/futurelock/composer/LetterForm';
 import { ErrorState, Screen, ScreenHeader } from '@/components/ui';
 import { describeError } from '@/domain/refusal';
-import { useStoredLetter } from '@/hooks/futurelock/useComposer';
+import { useStoredLetter } from '@/hooks/futurelock/useStoredLetter';
 import type { ScreenProps } from '@/types/routes';
 
 export function FutureLockComposerScreen({ route }: ScreenProps<'FutureLockComposer'>) {

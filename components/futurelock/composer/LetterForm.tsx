@@ -30,7 +30,13 @@ export function LetterForm({ stored, suggestedId }: { stored: Letter; suggestedI
     return <SealingView letter={letter} sending={isSealed ? null : sending} />;
 
   const discard = hasContent(letter) && (
-    <IconButton icon={Trash} label="Discard draft" tone="muted" onPress={composer.discard} />
+    <IconButton
+      icon={Trash}
+      label="Discard draft"
+      tone="muted"
+      disabled={composer.isAttaching}
+      onPress={composer.discard}
+    />
   );
   return (
     <FormScreen

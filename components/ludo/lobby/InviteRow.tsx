@@ -4,7 +4,7 @@ import { Button, IconButton } from '@/components/ui';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Invitation } from '@/domain/ludo/game';
 import { MODE_NAMES } from '@/domain/ludo/play';
-import { useGameAction } from '@/hooks/ludo/useGameAction';
+import { useAction } from '@/hooks/useAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
 
@@ -12,8 +12,8 @@ export function InviteRow({ game }: { game: Invitation }) {
   const { call, ludo } = useSession();
   const navigation = useAppNavigation();
   const open = () => navigation.navigate('LudoGame', { gameId: game.id });
-  const join = useGameAction(() => ludo.join(game).then(open));
-  const decline = useGameAction(() => call(ludoApi.leave, { gameId: game.id }));
+  const join = useAction(() => ludo.join(game).then(open));
+  const decline = useAction(() => call(ludoApi.leave, { gameId: game.id }));
 
   return (
     <PersonRow

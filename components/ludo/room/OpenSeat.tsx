@@ -5,13 +5,13 @@ import { Button, Sheet } from '@/components/ui';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Invitation } from '@/domain/ludo/game';
 import { MAX_PLAYERS } from '@/domain/ludo/invitation';
-import { useGameAction } from '@/hooks/ludo/useGameAction';
+import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 
 export function OpenSeat({ game }: { game: Invitation }) {
   const { call } = useSession();
   const [isPicking, setIsPicking] = useState(false);
-  const invite = useGameAction((uid: string) =>
+  const invite = useAction((uid: string) =>
     call(ludoApi.invite, { gameId: game.id, inviteeIds: [uid] }),
   );
 

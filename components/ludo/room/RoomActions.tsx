@@ -1,8 +1,8 @@
 import { Button, Text } from '@/components/ui';
 import type { Invitation } from '@/domain/ludo/game';
 import { obstacleToStart } from '@/domain/ludo/invitation';
-import { useGameAction } from '@/hooks/ludo/useGameAction';
 import { useLeaveGame } from '@/hooks/ludo/useLeaveGame';
+import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 
 const CANCELLING = {
@@ -16,7 +16,7 @@ const CANCELLING = {
 export function RoomActions({ game }: { game: Invitation }) {
   const { ludo, uid } = useSession();
   const isHost = uid === game.hostId;
-  const enter = useGameAction(() => (isHost ? ludo.start(game) : ludo.join(game)));
+  const enter = useAction(() => (isHost ? ludo.start(game) : ludo.join(game)));
   const { leave, isLeaving } = useLeaveGame(game.id);
   const obstacle = obstacleToStart(game);
   const way = {

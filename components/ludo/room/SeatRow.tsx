@@ -4,8 +4,8 @@ import { PersonRow } from '@/components/people/PersonRow';
 import { IconButton, Text } from '@/components/ui';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Invitation } from '@/domain/ludo/game';
-import { useGameAction } from '@/hooks/ludo/useGameAction';
 import { usePerson } from '@/hooks/people/usePerson';
+import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 
 interface Props {
@@ -17,8 +17,8 @@ function HostActions({ game, uid }: Props) {
   const { call } = useSession();
   const { displayName } = usePerson(uid);
   const guest = { gameId: game.id, guestId: uid };
-  const pair = useGameAction(() => call(ludoApi.choosePartner, guest));
-  const drop = useGameAction(() => call(ludoApi.drop, guest));
+  const pair = useAction(() => call(ludoApi.choosePartner, guest));
+  const drop = useAction(() => call(ludoApi.drop, guest));
   const isOpponent = game.teams?.[1]?.playerIds.includes(uid);
 
   return (
