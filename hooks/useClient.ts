@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit';
 import { createContext, use } from 'react';
 import type { Client } from '@/features/startClient';
 import type { Adapters } from '@/services/adapters';
@@ -6,7 +7,7 @@ export const ClientContext = createContext<Client | null>(null);
 
 export function useClient(): Client {
   const client = use(ClientContext);
-  if (!client) throw new Error('useClient needs a ClientContext above it.');
+  invariant(client, 'useClient needs a ClientContext above it.');
   return client;
 }
 

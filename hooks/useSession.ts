@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit';
 import { createContext, use } from 'react';
 import type { Session } from '@/features/session/openSession';
 
@@ -5,6 +6,6 @@ export const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {
   const session = use(SessionContext);
-  if (!session) throw new Error('useSession is for signed-in screens.');
+  invariant(session, 'useSession is for signed-in screens.');
   return session;
 }

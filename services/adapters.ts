@@ -7,7 +7,7 @@ import type { ClipEncoder } from './ludo/clipEncoder';
 import type { MediaAdapters } from './media/adapters';
 import type { PushAdapters } from './push/adapters';
 
-export interface CrashReporter {
+interface CrashReporter {
   report(error: unknown): void;
   identify(uid: string | null): void;
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import type { Person } from '@/domain/people/person';
+import { handleOf, type Person } from '@/domain/people/person';
 import { useColors } from '@/hooks/useColors';
 import { Text } from '../ui';
 import { ProfilePhoto } from './ProfilePhoto';
@@ -22,7 +22,7 @@ export function OwnProfile({ me }: { me: Person }) {
         {me.displayName}
       </Text>
       <Text tone="muted" className="w-full text-center">
-        {me.username && `@${me.username}`}
+        {handleOf(me)}
       </Text>
     </View>
   );

@@ -7,13 +7,7 @@ import type { PermissionKind } from '@/services/media/permissions';
 const icons = { camera: CameraOff, microphone: MicOff };
 
 /** Drawn only while the permission is refused. */
-export function PermissionBanner({
-  kind,
-  className = 'my-1',
-}: {
-  kind: PermissionKind;
-  className?: string;
-}) {
+export function PermissionBanner({ kind }: { kind: PermissionKind }) {
   const { isBlocked, openSettings } = usePermission(kind);
   if (!isBlocked) return null;
   return (
@@ -22,7 +16,7 @@ export function PermissionBanner({
       icon={icons[kind]}
       message={`Morrow isn't allowed to use the ${kind}.`}
       action={{ label: 'Allow in Settings', onPress: openSettings }}
-      className={className}
+      className="my-1"
     />
   );
 }

@@ -72,9 +72,7 @@ export function Row({
           {body}
         </Touchable>
       ) : (
-        <View testID={press.testID ?? undefined} className={bodyClasses}>
-          {body}
-        </View>
+        <View className={bodyClasses}>{body}</View>
       )}
       {actions ? <View className="flex-row items-center gap-2 py-2.5 pr-3">{actions}</View> : null}
     </Card>

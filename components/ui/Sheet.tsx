@@ -7,8 +7,8 @@ const AfterSheetContext = createContext((step: () => void) => step());
 
 export const useAfterSheet = () => use(AfterSheetContext);
 
-export function Sheet(props: SheetProps & { visible: boolean; onClosed?: () => void }) {
-  const { visible, title, onClose, onClosed } = props;
+export function Sheet(props: SheetProps & { visible: boolean }) {
+  const { visible, title, onClose } = props;
   const nextStep = useRef<() => void>(null);
 
   // What was last on show stays while the sheet slides away, though its owner has moved on.
@@ -26,7 +26,6 @@ export function Sheet(props: SheetProps & { visible: boolean; onClosed?: () => v
   function finishClosing() {
     const step = nextStep.current;
     nextStep.current = null;
-    onClosed?.();
     step?.();
   }
 

@@ -6,12 +6,11 @@ import { Text } from './Text';
 interface Props {
   leading: ReactNode;
   title: string;
-  subtitle?: string;
   /** The tab's one accent pill. */
   action?: Action;
 }
 
-export function TabHeaderFrame({ leading, title, subtitle, action }: Props) {
+export function TabHeaderFrame({ leading, title, action }: Props) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 px-4 py-3">
       {leading}
@@ -19,11 +18,6 @@ export function TabHeaderFrame({ leading, title, subtitle, action }: Props) {
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Text>
-        ) : null}
       </View>
       {action && <Button size="small" {...action} />}
     </View>

@@ -16,7 +16,7 @@ const MAX_YEARS_AHEAD = 10;
 
 export const OUT_OF_RANGE = `Choose a day from tomorrow to ${MAX_YEARS_AHEAD} years ahead.`;
 
-export const isDay = (text: string) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+const isDay = (text: string) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
 /** The day of an instant, in this device's zone. */
 export const localDayOf = (at: number | Date): Day => formatISO(at, { representation: 'date' });

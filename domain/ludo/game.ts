@@ -12,7 +12,7 @@ export const ENDED_STATES = ['finished', 'abandoned'];
 export type LogEntry = PlayEvent & { n: number };
 
 /** A map, since Firestore holds no array directly in another. */
-export interface Team {
+interface Team {
   playerIds: string[];
 }
 

@@ -1,10 +1,10 @@
 import { sealedFileOf, type Attachment } from '@/domain/futurelock/lock';
 import { fileNameFor } from '@/domain/media/formats';
-import type { FileReader } from '@/domain/media/mp4/boxes';
 import type { Local, Visual } from '@/domain/media/types';
 import { Refusal } from '@/domain/refusal';
 import { newKey } from '@/services/futurelock/cipher';
 import { decryptFile, encryptFile } from '@/services/futurelock/sealedFile';
+import { readerOf } from '@/services/media/deviceFiles';
 import type { Transfer } from '@/services/media/mediaStore';
 import type { Media } from '../media/startMedia';
 import type { SessionCore } from '../session/core';
@@ -14,11 +14,6 @@ export function createAttachments(
   { adapters: { cipher, files }, randomId }: SessionCore,
   media: Media,
 ) {
-  const readerOf = async (uri: string): Promise<FileReader> => ({
-    size: await files.size(uri),
-    read: (offset, length) => files.read(uri, offset, length),
-  });
-
   async function forget(attachment: Attachment | null): Promise<void> {
     if (attachment) await media.forget(sealedFileOf(attachment));
   }
@@ -35,7 +30,7 @@ export function createAttachments(
         const sealed = await media.drafts.write(
           fileNameFor(randomId(), 'sealed'),
           async (append) => {
-            ({ digest } = await encryptFile(cipher, fileKey, await readerOf(uri), append));
+            ({ digest } = await encryptFile(cipher, fileKey, await readerOf(files, uri), append));
           },
         );
         const { mediaKey } = await media.keep({ kind: 'sealed', uri: sealed });
@@ -48,7 +43,10 @@ export function createAttachments(
     /** Makes a readable copy, which is the caller's to discard. */
     async decrypt(attachment: Attachment, transfer?: Transfer): Promise<Local<Visual>> {
       const { visual } = attachment;
-      const sealed = await readerOf(await media.download(sealedFileOf(attachment), transfer));
+      const sealed = await readerOf(
+        files,
+        await media.download(sealedFileOf(attachment), transfer),
+      );
       try {
         const name = fileNameFor(randomId(), visual.kind);
         return {

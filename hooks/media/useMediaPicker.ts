@@ -22,7 +22,6 @@ interface Options extends Partial<Wanted> {
 export function useMediaPicker({
   onPicked,
   avatar = false,
-  photosOnly,
   maxVideoSec = MAX_VIDEO_SEC,
   maxCount = 1,
 }: Options) {
@@ -31,7 +30,7 @@ export function useMediaPicker({
   const camera = usePermission('camera');
   const microphone = usePermission('microphone');
   const [isPreparing, setIsPreparing] = useState(false);
-  const wanted: Wanted = { avatar, photosOnly: photosOnly ?? avatar, maxVideoSec, maxCount };
+  const wanted: Wanted = { avatar, maxVideoSec, maxCount };
   const needs = { photo: [camera], video: [camera, microphone] };
 
   /** One at a time, to spare memory. A refused file does not hold the others back. */
@@ -77,7 +76,7 @@ export function useMediaPicker({
   return {
     isSetUp: media.isSetUp,
     isPreparing,
-    photosOnly: wanted.photosOnly,
+    photosOnly: avatar,
     fromLibrary: () => take(pickFromLibrary(wanted)),
     fromCamera: (kind: Visual['kind']) => take(capture(kind)),
   };

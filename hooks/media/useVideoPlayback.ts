@@ -7,7 +7,6 @@ const PROGRESS_INTERVAL = 100;
 
 export interface PlaybackOptions {
   paused?: boolean;
-  loop?: boolean;
   /** Called once, when it can first play. */
   onReady?: () => void;
   /** From 0 to 1. */
@@ -18,11 +17,9 @@ export interface PlaybackOptions {
 export function useVideoPlayback(
   uri: string,
   onFailed: () => void,
-  { paused, loop = false, onReady, onProgress, onEnd }: PlaybackOptions,
+  { paused, onReady, onProgress, onEnd }: PlaybackOptions,
 ) {
-  const player = useVideoPlayer(uri, (created) => {
-    created.loop = loop;
-  });
+  const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [isReady, setIsReady] = useState(false);
   if (status === 'readyToPlay' && !isReady) setIsReady(true);

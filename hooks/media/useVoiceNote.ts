@@ -1,10 +1,11 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { idOf } from '@/domain/media/keys';
 import { notDuringCall } from '@/domain/media/refusals';
 import type { Showable, Voice } from '@/domain/media/types';
 import { selectIsInCall } from '@/features/call/slice';
 import { voicePlayback } from '@/services/media/voicePlayback';
 import { useAppNavigation } from '../useAppNavigation';
+import { useSelected } from '../useSelected';
 import { useSession } from '../useSession';
 import { useMediaUri } from './useMediaUri';
 import { useShowError } from '../useShowError';
@@ -15,9 +16,7 @@ export function useVoiceNote(note: Showable<Voice>) {
   const navigation = useAppNavigation();
   const showError = useShowError();
   const { uri, error, retry, markBroken } = useMediaUri(note);
-  const playback = useSyncExternalStore(voicePlayback.subscribe, () =>
-    voicePlayback.get()?.id === id ? voicePlayback.get() : null,
-  );
+  const playback = useSelected(voicePlayback, (open) => (open?.id === id ? open : null));
   // It names its note, since a list hands this row to another one as it scrolls.
   const [cue, setCue] = useState<{ id: string; positionSec: number }>();
   const positionSec = playback?.positionSec ?? (cue?.id === id ? cue.positionSec : 0);

@@ -1,3 +1,4 @@
+import type { FileReader } from '@/domain/media/mp4/boxes';
 import type { Transfer } from './mediaStore';
 
 /** The system may clear a `cache` folder whenever it likes. A `durable` one it leaves alone. */
@@ -29,4 +30,8 @@ export interface DeviceFiles {
   read(uri: string, offset: number, length: number): Promise<Uint8Array>;
   /** Deletes a file by its URI: one of a folder's, or what a picker, recorder or capture left. */
   discard(uri: string): Promise<void>;
+}
+
+export async function readerOf(files: DeviceFiles, uri: string): Promise<FileReader> {
+  return { size: await files.size(uri), read: (offset, length) => files.read(uri, offset, length) };
 }

@@ -14,7 +14,6 @@ import { Refusal } from '@/domain/refusal';
 export type Picked = Local<Pick<Visual, 'kind'>>;
 
 export interface Wanted {
-  photosOnly: boolean;
   /** A small, square photo. */
   avatar: boolean;
   maxVideoSec: number;
@@ -37,9 +36,9 @@ async function filesFrom(picking: Promise<ImagePickerResult>, failure: string): 
   }));
 }
 
-export function pickFromLibrary({ photosOnly, avatar, maxCount }: Wanted) {
+export function pickFromLibrary({ avatar, maxCount }: Wanted) {
   const picking = launchImageLibraryAsync({
-    mediaTypes: photosOnly ? ['images'] : ['images', 'videos'],
+    mediaTypes: avatar ? ['images'] : ['images', 'videos'],
     allowsEditing: avatar,
     allowsMultipleSelection: maxCount > 1,
     selectionLimit: maxCount,

@@ -1,6 +1,5 @@
 import { fileNameFor } from '@/domain/media/formats';
 import { checkSize, checkVideoLength, wholeSeconds } from '@/domain/media/limits';
-import type { FileReader } from '@/domain/media/mp4/boxes';
 import { readMovie } from '@/domain/media/mp4/readMovie';
 import { copyBlanked } from '@/domain/media/mp4/scrub';
 import { unreadable } from '@/domain/media/refusals';
@@ -8,7 +7,7 @@ import { centredSquare, fitWithin } from '@/domain/media/sizes';
 import type { Local, Photo, Video, Visual } from '@/domain/media/types';
 import { randomId } from '../random';
 import type { MediaAdapters } from './adapters';
-import type { Folder } from './deviceFiles';
+import { readerOf, type Folder } from './deviceFiles';
 import type { Picked, Wanted } from './picker';
 import { renderImage } from './renderImage';
 
@@ -47,10 +46,7 @@ async function prepareVideo(
   original: string,
   { maxVideoSec }: Wanted,
 ): Promise<Local<Video>> {
-  const file: FileReader = {
-    size: await files.size(original),
-    read: (offset, length) => files.read(original, offset, length),
-  };
+  const file = await readerOf(files, original);
   const { seconds, size, blanks } = await readMovie(file);
   const durationSec = wholeSeconds(seconds);
   checkVideoLength(durationSec, maxVideoSec);

@@ -1,7 +1,7 @@
 import type { Notice } from '@/domain/push/notice';
 
 /** `blocked` can be changed only in the system's settings. */
-export type NotificationPermission = 'granted' | 'askable' | 'blocked';
+type NotificationPermission = 'granted' | 'askable' | 'blocked';
 
 /** The system's list of Morrow's notifications, and the permission to add to it. */
 export interface NotificationTray {

@@ -3,7 +3,7 @@ import { useColors } from '@/hooks/useColors';
 
 export const BODY = { width: 208, height: 136 };
 export const FLAP = { width: BODY.width, height: 86 };
-export const PAPER = { width: 176, height: 116 };
+const PAPER = { width: 176, height: 116 };
 export const SEAL_EDGE = 56;
 
 /** The point of a closed flap is at the bottom. */

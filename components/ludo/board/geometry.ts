@@ -10,7 +10,7 @@ export interface Point {
 export const BOARD_SPAN = 15.4;
 
 /** Turns a point clockwise by quarter turns. All is laid out once, for the bottom left corner. */
-export function turned({ x, y }: Point, quarters: number): Point {
+function turned({ x, y }: Point, quarters: number): Point {
   return quarters === 0 ? { x, y } : turned({ x: -y, y: x }, quarters - 1);
 }
 
