@@ -1,5 +1,6 @@
 import { disableNetwork, doc, enableNetwork, type Firestore } from 'firebase/firestore';
 import { listenToDocument } from './listen';
+import type { Remote } from './remote';
 
 export function setConnected(firestore: Firestore, isConnected: boolean): Promise<void> {
   return isConnected ? enableNetwork(firestore) : disableNetwork(firestore);
@@ -7,7 +8,7 @@ export function setConnected(firestore: Firestore, isConnected: boolean): Promis
 
 /** Firestore has no connection state of its own, but marks what it serves while cut off. */
 export function watchServerReach(
-  { firestore, deviceId, signal }: { firestore: Firestore; deviceId: string; signal: AbortSignal },
+  { firestore, deviceId, signal }: Remote,
   listener: (reachesServer: boolean) => void,
 ): void {
   listenToDocument(

@@ -17,6 +17,9 @@ export interface Database extends Sql {
   close(): Promise<void>;
 }
 
+/** A list for `IN`, bound as one JSON array. */
+export const EACH = '(SELECT value FROM json_each(?))';
+
 const SET_UP = `
   PRAGMA journal_mode = WAL;
   PRAGMA secure_delete = ON;

@@ -87,3 +87,18 @@ export function listenToDocument<Data>(
     options,
   );
 }
+
+/** Offline, the SDK answers from an empty cache, which must not replace what the device holds. */
+export function listenToServer<Data>(
+  found: Query<Data>,
+  signal: AbortSignal,
+  next: (snapshot: QuerySnapshot<Data>) => void,
+): () => void {
+  return listenToQuery(
+    found,
+    (snapshot) => {
+      if (!snapshot.metadata.fromCache) next(snapshot);
+    },
+    { signal, includeMetadataChanges: true },
+  );
+}

@@ -3,14 +3,8 @@ import type { Device } from '@/domain/account/device';
 import type { PrivateAccount } from '@/domain/account/profile';
 import type { Firestore } from '../backend';
 import { typedCollection } from '../collection';
-import { listenToDocument, listenToQuery } from '../listen';
-
-interface Reader {
-  firestore: Firestore;
-  uid: string;
-  deviceId: string;
-  signal: AbortSignal;
-}
+import { listenToDocument, listenToServer } from '../listen';
+import type { Remote } from '../remote';
 
 export interface SignedInDevice {
   id: string;
@@ -21,7 +15,7 @@ export interface SignedInDevice {
 const devices = (firestore: Firestore) => typedCollection<Device<Timestamp>>(firestore, 'devices');
 
 /** Resolves when the server no longer shows this device its own record. */
-export function whenTurnedAway({ firestore, deviceId, signal }: Reader): Promise<void> {
+export function whenTurnedAway({ firestore, deviceId, signal }: Remote): Promise<void> {
   return new Promise((resolve) => {
     const stop = listenToDocument(
       doc(devices(firestore), deviceId),
@@ -36,7 +30,7 @@ export function whenTurnedAway({ firestore, deviceId, signal }: Reader): Promise
 }
 
 export function watchOwnAccount(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   listener: (account: PrivateAccount | undefined) => void,
 ): () => void {
   const own = typedCollection<PrivateAccount>(firestore, `profiles/${uid}/private`);
@@ -44,21 +38,16 @@ export function watchOwnAccount(
 }
 
 export function watchOwnDevices(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   listener: (devices: SignedInDevice[]) => void,
 ): () => void {
-  return listenToQuery(
-    query(devices(firestore), where('uid', '==', uid)),
-    ({ docs, metadata }) => {
-      // The cache knows only this device, and would pass for a list with no others.
-      if (metadata.fromCache) return;
-      listener(
-        docs.map((each) => {
-          const { name, admittedAt, lastSeenAt = admittedAt } = each.data();
-          return { id: each.id, name, lastSeenAt: lastSeenAt.toMillis() };
-        }),
-      );
-    },
-    { signal, includeMetadataChanges: true },
+  const own = query(devices(firestore), where('uid', '==', uid));
+  return listenToServer(own, signal, ({ docs }) =>
+    listener(
+      docs.map((each) => {
+        const { name, admittedAt, lastSeenAt = admittedAt } = each.data();
+        return { id: each.id, name, lastSeenAt: lastSeenAt.toMillis() };
+      }),
+    ),
   );
 }

@@ -2,12 +2,7 @@ import { doc, query, where, type Firestore, type Timestamp } from 'firebase/fire
 import { convertTimes, LIVE_CALL_STATES, type CallRecord } from '@/domain/call/record';
 import { typedCollection } from '../collection';
 import { listenToDocument, listenToQuery } from '../listen';
-
-interface Source {
-  firestore: Firestore;
-  uid: string;
-  signal: AbortSignal;
-}
+import type { Remote } from '../remote';
 
 const callLogs = (firestore: Firestore) =>
   typedCollection<CallRecord<Timestamp>>(firestore, 'callLogs');
@@ -16,7 +11,7 @@ const toCall = (stored: CallRecord<Timestamp>) => convertTimes(stored, (time) =>
 
 /** The server lets a member be in one call at most. */
 export function watchLiveCall(
-  { firestore, uid, signal }: Source,
+  { firestore, uid, signal }: Remote,
   listener: (call: CallRecord | undefined) => void,
 ): void {
   const live = query(
@@ -29,7 +24,7 @@ export function watchLiveCall(
 
 /** Follows a call to its outcome, which the live query drops it before telling. */
 export function watchCall(
-  { firestore, signal }: Source,
+  { firestore, signal }: Remote,
   id: string,
   { onChange, onErased }: { onChange(call: CallRecord): void; onErased(): void },
 ): void {

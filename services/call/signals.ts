@@ -11,11 +11,9 @@ import {
 import { signalsPath, type Presence, type Signal } from '@/domain/call/signals';
 import { isRefusedByRules, typedCollection } from '../collection';
 import { listenToQuery } from '../listen';
+import type { Remote } from '../remote';
 
-interface Source {
-  firestore: Firestore;
-  uid: string;
-  signal: AbortSignal;
+interface Source extends Remote {
   reportError(error: unknown): void;
 }
 

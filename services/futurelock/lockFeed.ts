@@ -1,7 +1,8 @@
 import { query, where, type QueryDocumentSnapshot, type Timestamp } from 'firebase/firestore';
 import type { Lock, LockDocument } from '@/domain/futurelock/lock';
 import { typedCollection } from '../collection';
-import { listenToServer, type Reader } from '../people/peopleFeed';
+import { listenToServer } from '../listen';
+import type { Remote } from '../remote';
 
 /** A note to oneself is among the sent ones only. */
 export type Side = 'sent' | 'received';
@@ -18,7 +19,7 @@ function toLock(snapshot: QueryDocumentSnapshot<LockDocument<Timestamp>>): Lock 
 }
 
 export function watchLocks(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   side: Side,
   next: (locks: Lock[]) => void,
 ): void {

@@ -1,5 +1,5 @@
 import type { Lock, LockContent } from '@/domain/futurelock/lock';
-import type { Database } from '../database';
+import { EACH, type Database } from '../database';
 import type { Side } from './lockFeed';
 
 const MIGRATIONS = [
@@ -33,7 +33,7 @@ export async function openLockStore(database: Database) {
     },
     async readOpenedExcept(ids: string[]) {
       const rows = await database.all<OpenedRow>(
-        'SELECT * FROM opened_locks WHERE id NOT IN (SELECT value FROM json_each(?))',
+        `SELECT * FROM opened_locks WHERE id NOT IN ${EACH}`,
         [JSON.stringify(ids)],
       );
       return rows.map((row) => ({ id: row.id, ...contentOf(row) }));

@@ -6,7 +6,6 @@ import {
   orderBy,
   query,
   where,
-  type Firestore,
   type FirestoreError,
   type Timestamp,
 } from 'firebase/firestore';
@@ -22,22 +21,17 @@ import { notOpen } from '@/domain/ludo/refusals';
 import { unreachable } from '@/domain/refusal';
 import { isRefusedByRules, typedCollection } from '../collection';
 import { listenToDocument, listenToQuery } from '../listen';
+import type { Remote } from '../remote';
 
 const RESULTS_SHOWN = 10;
 
-interface Reader {
-  firestore: Firestore;
-  uid: string;
-  signal: AbortSignal;
-}
-
-const games = ({ firestore }: Reader) =>
+const games = ({ firestore }: Remote) =>
   typedCollection<StoredGame<Timestamp>>(firestore, 'ludoGames');
 
-function ownGames(reader: Reader, states: string[]) {
+function ownGames(remote: Remote, states: string[]) {
   return query(
-    games(reader),
-    where('playerIds', 'array-contains', reader.uid),
+    games(remote),
+    where('playerIds', 'array-contains', remote.uid),
     where('state', 'in', states),
     orderBy('deadline', 'desc'),
   );
@@ -48,37 +42,37 @@ function explain(error: FirestoreError): never {
   throw error.code === 'unavailable' ? unreachable() : error;
 }
 
-export function watchLiveGames(reader: Reader, listener: (games: Game[]) => void): void {
+export function watchLiveGames(remote: Remote, listener: (games: Game[]) => void): void {
   listenToQuery(
-    ownGames(reader, LIVE_STATES),
+    ownGames(remote, LIVE_STATES),
     ({ docs }) => listener(docs.map((game) => fromStored(game.data()))),
-    reader,
+    remote,
   );
 }
 
 /** The listener gets null for a game that is gone, or that the member is not in. */
-export function watchGame(reader: Reader, gameId: string, listener: (game: Game | null) => void) {
+export function watchGame(remote: Remote, gameId: string, listener: (game: Game | null) => void) {
   return listenToDocument(
-    doc(games(reader), gameId),
+    doc(games(remote), gameId),
     (snapshot) => {
       if (snapshot.exists()) listener(fromStored(snapshot.data()));
       else if (!snapshot.metadata.fromCache) listener(null);
     },
-    { signal: reader.signal, onRefused: () => listener(null) },
+    { signal: remote.signal, onRefused: () => listener(null) },
   );
 }
 
-export async function fetchResults(reader: Reader) {
-  const latest = query(ownGames(reader, ENDED_STATES), limit(RESULTS_SHOWN));
+export async function fetchResults(remote: Remote) {
+  const latest = query(ownGames(remote, ENDED_STATES), limit(RESULTS_SHOWN));
   const { docs } = await getDocsFromServer(latest).catch(explain);
   return docs.map((game) => fromStored(game.data())).filter((game) => game.state !== 'inviting');
 }
 
 /** A game that has ended, with all of its log. */
-export async function fetchRecord(reader: Reader, gameId: string) {
+export async function fetchRecord(remote: Remote, gameId: string) {
   const [stored, pages] = await Promise.all([
-    getDocFromServer(doc(games(reader), gameId)),
-    getDocsFromServer(typedCollection<LogPage>(reader.firestore, `ludoGames/${gameId}/logPages`)),
+    getDocFromServer(doc(games(remote), gameId)),
+    getDocsFromServer(typedCollection<LogPage>(remote.firestore, `ludoGames/${gameId}/logPages`)),
   ]).catch(explain);
   const game = stored.exists() ? fromStored(stored.data()) : null;
   if (!game || game.state === 'inviting') throw notOpen();

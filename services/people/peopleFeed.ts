@@ -1,42 +1,14 @@
-import {
-  doc,
-  getDocFromServer,
-  query,
-  where,
-  type Firestore,
-  type Query,
-  type QuerySnapshot,
-} from 'firebase/firestore';
+import { doc, getDocFromServer, query, where, type Firestore } from 'firebase/firestore';
 import { idSchema } from '@/domain/ids';
 import { toConnection, type Connection, type ConnectionDocument } from '@/domain/people/connection';
 import { toPerson, type Card, type Person } from '@/domain/people/person';
 import { unreachable } from '@/domain/refusal';
 import { typedCollection } from '../collection';
-import { listenToDocument, listenToQuery } from '../listen';
-
-export interface Reader {
-  firestore: Firestore;
-  uid: string;
-  signal: AbortSignal;
-}
+import { listenToDocument, listenToServer } from '../listen';
+import type { Remote } from '../remote';
 
 const profileRef = (firestore: Firestore, uid: string) =>
   doc(typedCollection<Card>(firestore, 'profiles'), uid);
-
-/** Offline, the SDK answers from an empty cache, which must not replace what the device holds. */
-export function listenToServer<Data>(
-  found: Query<Data>,
-  signal: AbortSignal,
-  next: (snapshot: QuerySnapshot<Data>) => void,
-): () => void {
-  return listenToQuery(
-    found,
-    (snapshot) => {
-      if (!snapshot.metadata.fromCache) next(snapshot);
-    },
-    { signal, includeMetadataChanges: true },
-  );
-}
 
 export async function fetchPerson(firestore: Firestore, uid: string): Promise<Person> {
   const ref = profileRef(firestore, idSchema.validateSync(uid));
@@ -44,7 +16,7 @@ export async function fetchPerson(firestore: Firestore, uid: string): Promise<Pe
   return toPerson(uid, profile.data());
 }
 
-export function watchSelf({ firestore, uid, signal }: Reader, next: (self: Person) => void): void {
+export function watchSelf({ firestore, uid, signal }: Remote, next: (self: Person) => void): void {
   listenToDocument(
     profileRef(firestore, uid),
     (profile) => {
@@ -55,7 +27,7 @@ export function watchSelf({ firestore, uid, signal }: Reader, next: (self: Perso
 }
 
 export function watchFriends(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   next: (friends: Person[]) => void,
 ): void {
   listenToServer(typedCollection<Card>(firestore, `profiles/${uid}/friends`), signal, ({ docs }) =>
@@ -64,7 +36,7 @@ export function watchFriends(
 }
 
 export function watchRequests(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   next: (requests: Connection[]) => void,
 ): void {
   const unaccepted = query(
@@ -78,7 +50,7 @@ export function watchRequests(
 }
 
 export function watchBlocked(
-  { firestore, uid, signal }: Reader,
+  { firestore, uid, signal }: Remote,
   next: (uids: string[]) => void,
 ): void {
   const own = query(

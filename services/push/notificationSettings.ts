@@ -1,14 +1,9 @@
-import { doc, setDoc, type Firestore } from 'firebase/firestore';
+import { doc, setDoc } from 'firebase/firestore';
 import { notificationSettingsPath, type NotificationSettings } from '@/domain/push/notice';
 import { listenToDocument } from '../listen';
+import type { Remote } from '../remote';
 
-interface Owner {
-  firestore: Firestore;
-  uid: string;
-  signal: AbortSignal;
-}
-
-export function openNotificationSettings({ firestore, uid, signal }: Owner) {
+export function openNotificationSettings({ firestore, uid, signal }: Remote) {
   const ref = doc(firestore, notificationSettingsPath(uid));
   return {
     watch: (next: (settings: NotificationSettings) => void) =>

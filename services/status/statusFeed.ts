@@ -17,10 +17,10 @@ import type {
   StatusView,
 } from '@/domain/status/status';
 import { isRefusedByRules, typedCollection } from '../collection';
-import { listenToQuery } from '../listen';
-import { listenToServer, type Reader } from '../people/peopleFeed';
+import { listenToQuery, listenToServer } from '../listen';
+import type { Remote } from '../remote';
 
-export function openStatusFeed({ firestore, uid, signal }: Reader) {
+export function openStatusFeed({ firestore, uid, signal }: Remote) {
   const statuses = typedCollection<StatusDocument<Timestamp>>(firestore, 'statuses');
 
   return {

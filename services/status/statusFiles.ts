@@ -1,6 +1,6 @@
 import type { MediaFile } from '@/domain/media/types';
 import type { StatusContent } from '@/domain/status/status';
-import type { Database } from '../database';
+import { EACH, type Database } from '../database';
 
 const MIGRATIONS = [
   'CREATE TABLE status_files (id TEXT PRIMARY KEY, kind TEXT NOT NULL, mediaKey TEXT NOT NULL)',
@@ -22,7 +22,7 @@ export async function openStatusFiles(database: Database) {
 
     async keepOnly(liveIds: string[], forget: (file: MediaFile) => Promise<void>): Promise<void> {
       const ended = await database.all<MediaFile & { id: string }>(
-        'SELECT * FROM status_files WHERE id NOT IN (SELECT value FROM json_each(?))',
+        `SELECT * FROM status_files WHERE id NOT IN ${EACH}`,
         [JSON.stringify(liveIds)],
       );
       for (const file of ended) {

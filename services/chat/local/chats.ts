@@ -1,10 +1,9 @@
 import type { ChatSettings } from '@/domain/chat/conversation';
 import type { Position } from '@/domain/chat/ids';
 import type { SqlValue } from '@/lib/sqlite';
-import type { Sql } from '../../database';
+import { EACH, type Sql } from '../../database';
 import type { Cursors, FeedName } from '../arrival';
 import { toChats, type ChatRow } from './chatRow';
-import { EACH } from './upsert';
 
 export interface Reader {
   database: Sql;

@@ -2,9 +2,8 @@ import type { Annotation, Content } from '@/domain/chat/content';
 import type { Position } from '@/domain/chat/ids';
 import type { BareMessage, MessageKey } from '@/domain/chat/message';
 import type { SqlValue } from '@/lib/sqlite';
-import type { Sql } from '../../database';
+import { EACH, type Sql } from '../../database';
 import type { Scope } from '../arrival';
-import { EACH } from './upsert';
 
 export type Original = Pick<BareMessage, 'senderId' | 'content'>;
 

@@ -1,6 +1,5 @@
 import type { Outgoing } from '@/domain/chat/outgoing';
-import type { Sql } from '../../database';
-import { EACH } from './upsert';
+import { EACH, type Sql } from '../../database';
 
 export async function readOutbox(sql: Sql): Promise<Outgoing[]> {
   const rows = await sql.all<{ outgoing: string }>('SELECT outgoing FROM outbox ORDER BY turn');

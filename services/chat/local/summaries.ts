@@ -1,6 +1,5 @@
-import type { Sql } from '../../database';
+import { EACH, type Sql } from '../../database';
 import { toChats, type ChatRow } from './chatRow';
-import { EACH } from './upsert';
 
 export interface ChatTotals {
   /** Chats with unread messages, outside the archive. */

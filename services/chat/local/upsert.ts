@@ -23,6 +23,3 @@ export async function upsert<Row>(sql: Sql, rows: Row[], target: Target<Row>): P
     [JSON.stringify(rows)],
   );
 }
-
-/** A list for `IN`, bound as one JSON array. */
-export const EACH = '(SELECT value FROM json_each(?))';

@@ -16,8 +16,8 @@ import {
 import { unreachable } from '@/domain/refusal';
 import { MINUTE, SECOND } from '@/domain/time';
 import { listenToQuery } from '../../listen';
+import type { Remote } from '../../remote';
 import type { Arrival, FeedName } from '../arrival';
-import type { Remote } from './references';
 import { fromConversation, fromMessage, fromReceipt, fromSettings, millisOf } from './toArrival';
 import { unlessRefused } from './unlessRefused';
 

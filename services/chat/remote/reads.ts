@@ -15,8 +15,9 @@ import {
 import { BEGINNING, partsOf, positionOf, type Position } from '@/domain/chat/ids';
 import type { MessageKey } from '@/domain/chat/message';
 import { unreachable } from '@/domain/refusal';
+import type { Remote } from '../../remote';
 import type { Arrival, Scope } from '../arrival';
-import { conversationRef, messageRef, messagesIn, ownSettingsRef, type Remote } from './references';
+import { conversationRef, messageRef, messagesIn, ownSettingsRef } from './references';
 import { fromConversation, fromMessage, fromSettings, millisOf } from './toArrival';
 import { unlessRefused } from './unlessRefused';
 

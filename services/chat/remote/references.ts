@@ -1,4 +1,4 @@
-import { doc, type DocumentData, type Firestore, type Timestamp } from 'firebase/firestore';
+import { doc, type DocumentData, type Timestamp } from 'firebase/firestore';
 import type {
   ConversationDocument,
   MessageDocument,
@@ -8,14 +8,7 @@ import type {
 import type { MessageKey } from '@/domain/chat/message';
 import { idSchema } from '@/domain/ids';
 import { typedCollection } from '../../collection';
-
-/** One member's line to the server. */
-export interface Remote {
-  firestore: Firestore;
-  uid: string;
-  deviceId: string;
-  signal: AbortSignal;
-}
+import type { Remote } from '../../remote';
 
 /** Ids can come from links, so each is checked before it goes into a path. */
 const checked = (id: string) => idSchema.validateSync(id);

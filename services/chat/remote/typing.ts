@@ -9,7 +9,8 @@ import {
 } from 'firebase/firestore';
 import { noop } from 'es-toolkit';
 import { listenToQuery } from '../../listen';
-import { collectionIn, type Remote } from './references';
+import type { Remote } from '../../remote';
+import { collectionIn } from './references';
 
 /** As many as a header can name. */
 const MOST_TYPISTS = 3;

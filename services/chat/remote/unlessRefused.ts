@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { collection, getDocsFromServer, limit, query, where } from 'firebase/firestore';
 import { unreachable } from '@/domain/refusal';
-import type { Remote } from './references';
+import type { Remote } from '../../remote';
 
 const FINAL = ['permission-denied', 'invalid-argument', 'not-found'];
 

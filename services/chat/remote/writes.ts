@@ -11,7 +11,8 @@ import type { Annotation, Composed } from '@/domain/chat/content';
 import type { ChatSettings } from '@/domain/chat/conversation';
 import type { BareMessage, MessageKey } from '@/domain/chat/message';
 import type { Marks, Receipt } from '@/domain/chat/receipts';
-import { messageRef, ownReceiptRef, ownSettingsRef, type Remote } from './references';
+import type { Remote } from '../../remote';
+import { messageRef, ownReceiptRef, ownSettingsRef } from './references';
 import { fromReceipt } from './toArrival';
 import { unlessRefused } from './unlessRefused';
 
