@@ -1,13 +1,15 @@
 import type { TextStore } from '@/services/account/adapters';
 import { onTokenLost } from '@/services/account/auth';
 import { createObservable } from '@/utils/observable';
+import { selectIsInUse } from '../device/slice';
 import type { Runtime } from '../session/core';
 import type { SessionHost } from '../session/sessionHost';
 import { watchState } from '../watchState';
+import { checkInWhenInUse } from './checkIn';
 import { createDoorway } from './doorway';
 import { createSecurity } from './security';
 import { loadSignIns } from './signIns';
-import { checkInWhenInUse, followStanding, selectIsInUse } from './standing';
+import { followStanding } from './standing';
 import { createWaysIn } from './waysIn';
 
 /** Why the last session ended. */

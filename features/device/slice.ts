@@ -17,8 +17,9 @@ export const deviceSlice = createSlice({
   selectors: {
     selectIsOnline: (state) => state.hasNetwork && state.reachesServer,
     selectIsForeground: (state) => state.isForeground,
+    selectIsInUse: (state) => state.hasNetwork && state.reachesServer && state.isForeground,
   },
 });
 
 export const { networkChanged, serverReachChanged, foregroundChanged } = deviceSlice.actions;
-export const { selectIsOnline, selectIsForeground } = deviceSlice.selectors;
+export const { selectIsOnline, selectIsForeground, selectIsInUse } = deviceSlice.selectors;

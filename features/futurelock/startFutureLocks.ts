@@ -1,9 +1,9 @@
 import { minBy } from 'es-toolkit';
 import { futureLockApi } from '@/domain/futurelock/api';
 import type { Lock, LockContent } from '@/domain/futurelock/lock';
-import { DAY } from '@/domain/time';
 import { watchLocks, type Side } from '@/services/futurelock/lockFeed';
 import { openLockStore } from '@/services/futurelock/lockStore';
+import { createAlarm } from '../alarm';
 import type { Media } from '../media/startMedia';
 import type { SessionCore } from '../session/core';
 import { createAttachments } from './attachments';
@@ -13,20 +13,19 @@ import { createSender } from './sending';
 import { locksChanged, selectKnowsLocks, selectLocks, type FutureLockState } from './slice';
 
 export async function startFutureLocks(core: SessionCore, media: Media) {
-  const { store, call, clock, signal, reportError } = core;
+  const { store, call, clock, reportError } = core;
   const stored = await openLockStore(core.database);
   const attachments = createAttachments(core, media);
   const drafts = createDrafts(core, openDraftVault(core, stored), attachments);
-  let nextOpening: ReturnType<typeof setTimeout> | undefined;
+  const setAlarm = createAlarm(core, update);
 
   function update(change: Partial<FutureLockState> = {}): void {
     const now = clock.isMeasured() ? clock.now() : 0;
     store.dispatch(locksChanged({ ...change, now }));
 
-    clearTimeout(nextOpening);
     const locked = selectLocks(store.getState()).filter(({ state }) => state === 'locked');
     const next = minBy(locked, ({ opensAt }) => opensAt);
-    if (next) nextOpening = setTimeout(update, Math.min(next.opensAt - now, DAY));
+    setAlarm(next && next.opensAt - now);
   }
 
   /** What leaves the list, by a block or a deleted account, leaves the device too. */
@@ -47,8 +46,6 @@ export async function startFutureLocks(core: SessionCore, media: Media) {
   for (const side of ['sent', 'received'] as const) {
     watchLocks(core, side, (locks) => void keepList(side, locks).catch(reportError));
   }
-  signal.addEventListener('abort', clock.subscribe(update));
-  signal.addEventListener('abort', () => clearTimeout(nextOpening));
 
   return {
     attachments,

@@ -1,41 +1,35 @@
 import { minBy } from 'es-toolkit';
 import { statusApi } from '@/domain/status/api';
-import { expiryOf, STATUS_LIFETIME, type StatusContent } from '@/domain/status/status';
+import { expiryOf, type StatusContent } from '@/domain/status/status';
 import { openStatusFeed } from '@/services/status/statusFeed';
 import { openStatusFiles } from '@/services/status/statusFiles';
+import { createAlarm } from '../alarm';
 import type { Media } from '../media/startMedia';
 import type { SessionCore } from '../session/core';
 import { beginPosting } from './posting';
 import { selectLiveEntries, statusesChanged, type StatusState } from './slice';
 
 export async function startStatus(core: SessionCore, media: Media) {
-  const { store, call, clock, uid, signal, reportError } = core;
+  const { store, call, clock, uid, reportError } = core;
   const feed = openStatusFeed(core);
   const files = await openStatusFiles(core.database);
-  let nextExpiry: ReturnType<typeof setTimeout> | undefined;
+  const setAlarm = createAlarm(core, update);
 
   function update(change: Partial<StatusState> = {}): void {
     store.dispatch(statusesChanged({ ...change, now: clock.now() }));
     const { own, byConnection, now } = store.getState().status;
     const live = selectLiveEntries(store.getState());
 
-    clearTimeout(nextExpiry);
     const oldest = minBy(live, expiryOf);
-    if (oldest) nextExpiry = setTimeout(update, Math.min(expiryOf(oldest) - now, STATUS_LIFETIME));
-    if (own && byConnection)
-      files
-        .keepOnly(
-          live.map(({ id }) => id),
-          media.forget,
-        )
-        .catch(reportError);
+    setAlarm(oldest && expiryOf(oldest) - now);
+
+    const liveIds = live.map(({ id }) => id);
+    if (own && byConnection) files.keepOnly(liveIds, media.forget).catch(reportError);
   }
 
   feed.watchOwn((own) => update({ own }));
   feed.watchConnections((byConnection) => update({ byConnection }));
   feed.watchViewed((viewedIds) => store.dispatch(statusesChanged({ viewedIds })));
-  signal.addEventListener('abort', clock.subscribe(update));
-  signal.addEventListener('abort', () => clearTimeout(nextExpiry));
 
   return {
     watchViews: feed.watchViews,

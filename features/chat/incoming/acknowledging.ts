@@ -2,12 +2,12 @@ import { gatheringTime } from '@/domain/chat/receipts';
 import type { StoredChat } from '@/services/chat/local/chatRow';
 import { readChatsOwingReceipts } from '@/services/chat/local/chats';
 import { writeReceipt } from '@/services/chat/remote/writes';
+import { requireOnline } from '../../device/requireOnline';
 import { selectIsForeground } from '../../device/slice';
 import type { SessionCore } from '../../session/core';
+import { waitForChange } from '../../waitForChange';
 import type { ChatStore } from '../chatStore';
-import { requireOnline } from '../work/keepTrying';
 import { createLanes } from '../work/lanes';
-import { waitForChange } from '../work/waitForChange';
 
 /** Tells the server how far each chat is received and read. What is owed is kept with the chat. */
 export function startAcknowledging(core: SessionCore, store: ChatStore): void {

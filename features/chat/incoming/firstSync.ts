@@ -1,9 +1,9 @@
 import { positionOf } from '@/domain/chat/ids';
 import { awaitBackfill } from '@/services/chat/local/chats';
 import { fetchFeed, OVERLAP } from '@/services/chat/remote/feeds';
+import { requireOnline } from '../../device/requireOnline';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';
-import { requireOnline } from '../work/keepTrying';
 
 /**
  * Gives a new device its chats without their history. The messages' feed starts at the latest time

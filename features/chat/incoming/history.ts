@@ -4,10 +4,10 @@ import type { StoredChat } from '@/services/chat/local/chatRow';
 import { finishBackfill } from '@/services/chat/local/chats';
 import { readMessage, type Source } from '@/services/chat/local/messages';
 import { fetchHistory, fetchMessage, type HistoryRequest } from '@/services/chat/remote/reads';
+import { requireOnline } from '../../device/requireOnline';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';
 import type { Chats } from '../views/chats';
-import { requireOnline } from '../work/keepTrying';
 import { createLanes } from '../work/lanes';
 
 /** Enough for a preview, with a few reactions after it. */

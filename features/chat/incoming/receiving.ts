@@ -1,9 +1,9 @@
 import { FEEDS, type Arrival, type Cursors } from '@/services/chat/arrival';
 import { readCursors } from '@/services/chat/local/chats';
 import { followFeed } from '@/services/chat/remote/feeds';
+import { keepTrying } from '../../keepTrying';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';
-import { keepTrying } from '../work/keepTrying';
 import { createLanes } from '../work/lanes';
 import { syncNewDevice } from './firstSync';
 

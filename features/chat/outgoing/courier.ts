@@ -14,10 +14,10 @@ import {
   fetchSettings,
 } from '@/services/chat/remote/reads';
 import { writeMessage, writeSettings } from '@/services/chat/remote/writes';
+import { requireOnline } from '../../device/requireOnline';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';
 import type { Chats } from '../views/chats';
-import { requireOnline } from '../work/keepTrying';
 import { createLanes } from '../work/lanes';
 import type { Outbox } from './outbox';
 

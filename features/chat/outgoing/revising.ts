@@ -3,8 +3,8 @@ import type { Message } from '@/domain/chat/message';
 import { captionSchema, messageTextSchema } from '@/domain/chat/schemas';
 import { Refusal } from '@/domain/refusal';
 import { writeDeletion, writeEdit } from '@/services/chat/remote/writes';
+import { requireOnline } from '../../device/requireOnline';
 import type { SessionCore } from '../../session/core';
-import { requireOnline } from '../work/keepTrying';
 
 /** The rules judge both time limits, by the server's clock. The change comes back through the feed. */
 export function createRevising(core: SessionCore) {

@@ -1,9 +1,9 @@
 import { hasMedia } from '@/domain/chat/content';
 import type { OutgoingMessage } from '@/domain/chat/outgoing';
 import { Refusal } from '@/domain/refusal';
+import { requireOnline } from '../../device/requireOnline';
 import type { Media } from '../../media/startMedia';
 import type { SessionCore } from '../../session/core';
-import { requireOnline } from '../work/keepTrying';
 import { createLanes } from '../work/lanes';
 import type { Outbox } from './outbox';
 

@@ -1,5 +1,5 @@
+import { keepTrying } from '../../keepTrying';
 import type { SessionCore } from '../../session/core';
-import { keepTrying } from './keepTrying';
 
 /**
  * Each lane runs its jobs one at a time, each until it succeeds, and holds no other lane back.

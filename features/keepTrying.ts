@@ -1,12 +1,7 @@
-import { Refusal } from '@/domain/refusal';
 import { backoff } from '@/utils/backoff';
-import { selectIsOnline } from '../../device/slice';
-import type { SessionCore } from '../../session/core';
+import { selectIsOnline } from './device/slice';
+import type { SessionCore } from './session/core';
 import { waitForChange } from './waitForChange';
-
-export function requireOnline({ store }: SessionCore): void {
-  if (!selectIsOnline(store.getState())) throw new Refusal('unavailable', "You're offline.");
-}
 
 /** Repeats the work until it succeeds or the session ends. Coming back online cuts a pause short. */
 export async function keepTrying(core: SessionCore, work: () => Promise<unknown>): Promise<void> {

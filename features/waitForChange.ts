@@ -1,5 +1,5 @@
-import type { SessionCore } from '../../session/core';
-import type { AppState } from '../../store';
+import type { SessionCore } from './session/core';
+import type { AppState } from './store';
 
 /** Gives true as soon as the selected value changes, or false once the time or the session is over. */
 export function waitForChange(
