@@ -1,5 +1,6 @@
 import { difference, omit, without, zip } from 'es-toolkit';
 import { Refusal } from '../refusal';
+import { counted } from '../wording';
 import { SEATS } from './board';
 import { INVITE_TIME, TURN_TIME, type Invitation, type StartedGame } from './game';
 import { openingPlay, type Mode } from './play';
@@ -70,8 +71,7 @@ export function withJoined(game: Invitation, uid: string, salt: string): Invitat
 /** Why the game cannot start yet, or null if it can. */
 export function obstacleToStart({ mode, playerIds, pendingIds }: Invitation): string | null {
   const missing = MIN_PLAYERS[mode] - playerIds.length;
-  if (missing > 0)
-    return `This game needs ${missing} more ${missing === 1 ? 'player' : 'players'}.`;
+  if (missing > 0) return `This game needs ${counted(missing, 'more player')}.`;
   return pendingIds.length > 0 ? 'Waiting for everyone to join.' : null;
 }
 

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { listNames } from '../wording';
 import { BASE, HOME, isSafe, ringSquare, START, TRACK_END } from './board';
 import { outcomeOf, type Move } from './moves';
 import { cornerOf, timeoutsOf, tokensOf, type Play } from './play';
@@ -15,14 +16,10 @@ export const who = (to: Audience, uid: string) => (uid === to.uid ? 'You' : to.n
 
 const whose = (to: Audience, uid: string) => (uid === to.uid ? 'your' : `${to.nameOf(uid)}'s`);
 
-function list(words: string[]): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
-}
-
 /** "You, Ben and Cy": the listener comes first. */
 export function listPlayers(to: Audience, uids: string[]): string {
   const others = uids.filter((uid) => uid !== to.uid).map((uid) => to.nameOf(uid));
-  return list(uids.includes(to.uid) ? ['You', ...others] : others);
+  return listNames(uids.includes(to.uid) ? ['You', ...others] : others);
 }
 
 const squareName = (number: number, safe: boolean) => `${safe ? 'safe ' : ''}square ${number}`;
@@ -36,7 +33,7 @@ function placeOf(position: number): string {
 
 function victims(to: Audience, { captures }: Move): string {
   const owners = uniq(captures.map(({ ownerId }) => whose(to, ownerId)));
-  return `${list(owners)} ${captures.length === 1 ? 'token' : 'tokens'}`;
+  return `${listNames(owners)} ${captures.length === 1 ? 'token' : 'tokens'}`;
 }
 
 function tellMove(to: Audience, move: Move): string {

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { hasContent } from '@/domain/futurelock/letter';
+import { counted } from '@/domain/wording';
 import { useClient } from '../useClient';
 import { useConfirm } from '../useOverlays';
 import { useSession } from '../useSession';
@@ -20,7 +21,7 @@ export function useSignOut() {
     const hasDraft = await futureLocks.drafts.read().then(hasContent, reportError);
     const queued = chat.unsentCount.get();
     const unsent = compact([
-      queued > 0 && `${queued} unsent ${queued === 1 ? 'message' : 'messages'}`,
+      queued > 0 && counted(queued, 'unsent message'),
       hasDraft === true && 'an unsent FutureLock',
     ]);
     const warning = {

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
+import { counted } from '@/domain/wording';
 import { useChatField, useChatTitle } from '@/hooks/chat/useChat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useTypingLine } from '@/hooks/chat/useTypingLine';
-import { counted } from '@/hooks/chat/wording';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { ChatAvatar } from '../ChatAvatar';
 

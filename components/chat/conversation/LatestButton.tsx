@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Button, Icon, Touchable } from '@/components/ui';
+import { counted } from '@/domain/wording';
 import { useArrivalCount } from '@/hooks/chat/useArrivalCount';
 import { useJump } from '@/hooks/chat/useJump';
-import { counted } from '@/hooks/chat/wording';
 
 export function LatestButton() {
   const count = useArrivalCount();

@@ -5,7 +5,7 @@ import { chatApi } from '@/domain/chat/api';
 import type { Chat } from '@/domain/chat/conversation';
 import type { Local, Visual } from '@/domain/media/types';
 import { describeError } from '@/domain/refusal';
-import { counted } from '@/hooks/chat/wording';
+import { counted } from '@/domain/wording';
 import { useSession } from '@/hooks/useSession';
 import { ChatAvatar } from '../ChatAvatar';
 import { GroupPhotoButton } from './GroupPhotoButton';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button, InlineError, Text, type Action } from '@/components/ui';
 import { describeError } from '@/domain/refusal';
-import { listNames } from '@/hooks/chat/wording';
+import { listNames } from '@/domain/wording';
 import { usePeople } from '@/hooks/people/usePerson';
 
 interface Props {

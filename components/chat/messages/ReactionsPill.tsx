@@ -1,9 +1,9 @@
 import { countBy, sortBy } from 'es-toolkit';
 import { cn, Text, Touchable } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
+import { counted } from '@/domain/wording';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useReaction } from '@/hooks/chat/useReaction';
-import { counted } from '@/hooks/chat/wording';
 
 const MOST_SHOWN = 4;
 

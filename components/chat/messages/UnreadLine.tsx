@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
-import { counted } from '@/hooks/chat/wording';
+import { counted } from '@/domain/wording';
 
 export function UnreadLine({ count }: { count: number }) {
   return (

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { Button, CheckMark, ProgressBar, Text, Touchable } from '@/components/ui';
 import type { PollContent } from '@/domain/chat/content';
 import { canAnswer, type Message } from '@/domain/chat/message';
+import { counted } from '@/domain/wording';
 import { useClosedReason } from '@/hooks/chat/useChat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { usePoll } from '@/hooks/chat/usePoll';
-import { counted } from '@/hooks/chat/wording';
 
 interface Props {
   message: Message;

@@ -6,10 +6,10 @@ import { Button, CheckMark, EmptyState, Row, SearchField } from '@/components/ui
 import type { Chat } from '@/domain/chat/conversation';
 import { MAX_FORWARD_CHATS } from '@/domain/chat/limits';
 import type { Message } from '@/domain/chat/message';
+import { counted } from '@/domain/wording';
 import { useChatTitle } from '@/hooks/chat/useChat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useForwardTargets } from '@/hooks/chat/useForwardTargets';
-import { counted } from '@/hooks/chat/wording';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useSession } from '@/hooks/useSession';
 import { ChatAvatar } from '../ChatAvatar';

@@ -3,6 +3,7 @@ import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Card, Text } from '@/components/ui';
 import type { Seat } from '@/domain/ludo/board';
 import { FACES } from '@/domain/ludo/dice';
+import { counted } from '@/domain/wording';
 import { usePerson } from '@/hooks/people/usePerson';
 import { useColors } from '@/hooks/useColors';
 import { DieFace } from '../DieFace';
@@ -31,7 +32,7 @@ export function PlayerRolls({ uid, seat, rolls }: Props) {
           {displayName}
         </Text>
         <Text variant="caption" tone="muted">
-          {rolls.length === 1 ? '1 roll' : `${rolls.length} rolls`}
+          {counted(rolls.length, 'roll')}
         </Text>
       </View>
       {rolls.length > 0 && (
