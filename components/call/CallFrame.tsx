@@ -1,17 +1,17 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { selectCall, type CurrentCall } from '@/features/call/slice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveState } from '@/hooks/useLiveState';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import { voicePlayback } from '@/services/media/voicePlayback';
 import { CallSounds } from './CallSounds';
 import { RETURN_BAR_HEIGHT, ReturnBar } from './ReturnBar';
 
 function DuringCall({ call }: { call: CurrentCall }) {
   const navigation = useAppNavigation();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
 
   useEffect(() => {
     voicePlayback.pause();

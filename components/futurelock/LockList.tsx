@@ -43,7 +43,7 @@ export function LockList({ onWrite }: { onWrite: () => void }) {
 
   return (
     <>
-      {!isOnline && <OfflineBanner className="mx-4 mb-2.5" />}
+      <OfflineBanner className="mx-4 mb-2.5" />
       <SegmentedTabs
         tabs={[
           { key: 'locked', label: 'Locked', count: sections.locked.length },

@@ -3,7 +3,6 @@ import { OfflineBanner, Text } from '@/components/ui';
 import { handleOf, type Person } from '@/domain/people/person';
 import type { Relation } from '@/features/people/relation';
 import { useRelation } from '@/hooks/people/useRelation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { PersonAvatar } from './PersonAvatar';
 import { ProfileLinkButtons } from './ProfileLinkButtons';
 import { RelationButtons } from './RelationButtons';
@@ -28,7 +27,6 @@ interface Props {
 export function ProfileCard({ person, onMessage, onReport }: Props) {
   const { uid, displayName, isDeleted } = person;
   const { kind } = useRelation(uid);
-  const isOnline = useIsOnline();
 
   return (
     <View className="gap-4">
@@ -49,7 +47,7 @@ export function ProfileCard({ person, onMessage, onReport }: Props) {
       {kind === 'self' && <ProfileLinkButtons />}
       {kind !== 'self' && !isDeleted && (
         <>
-          {!isOnline && <OfflineBanner />}
+          <OfflineBanner />
           <View className="flex-row gap-2">
             <RelationButtons uid={uid} className="flex-1" onMessage={onMessage} />
           </View>

@@ -32,7 +32,7 @@ export function NoticeKindSwitches() {
 
   return (
     <>
-      {!isOnline && <OfflineBanner />}
+      <OfflineBanner />
       <RowGroup title="Notify me about" footer="These choices hold on all your devices.">
         {NOTICE_KINDS.map((kind) => (
           <SwitchRow

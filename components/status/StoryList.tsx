@@ -35,7 +35,7 @@ export function StoryList() {
 
   return (
     <>
-      {!isOnline && <OfflineBanner className="mx-4 mb-2.5" />}
+      <OfflineBanner className="mx-4 mb-2.5" />
       <FlashList
         data={[...section('New', unviewed), ...section('Viewed', viewed)]}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.ownerId)}

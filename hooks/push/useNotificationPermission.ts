@@ -1,5 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { selectIsForeground } from '@/features/device/slice';
+import { useAction } from '../useAction';
 import { useAdapters } from '../useClient';
 import { useLiveState } from '../useLiveState';
 
@@ -11,9 +12,8 @@ export function useNotificationPermission() {
     queryFn: notificationTray.permission,
     enabled: useLiveState(selectIsForeground),
   });
-  const allow = useMutation({
-    mutationFn: () => (permission === 'blocked' ? openSystemSettings() : notificationTray.ask()),
-    onSettled: () => refetch(),
-  });
+  const allow = useAction(() =>
+    (permission === 'blocked' ? openSystemSettings() : notificationTray.ask()).finally(refetch),
+  );
   return { permission, allow };
 }

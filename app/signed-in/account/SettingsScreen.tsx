@@ -7,19 +7,17 @@ import { NotificationBanner } from '@/components/push/NotificationBanner';
 import { FormScreen, LinkRow, OfflineBanner, RowGroup, ScreenHeader } from '@/components/ui';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { usePerson } from '@/hooks/people/usePerson';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const me = usePerson(useSession().uid);
-  const isOnline = useIsOnline();
   const signOut = useSignOut();
 
   return (
     <FormScreen header={<ScreenHeader title="Settings" />} contentClassName="gap-5">
       <OwnProfile me={me} />
-      {!isOnline && <OfflineBanner />}
+      <OfflineBanner />
       <NotificationBanner />
       <AccountRows me={me} />
       <AppRows />

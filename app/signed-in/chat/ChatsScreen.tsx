@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Inbox } from '@/components/chat/list/Inbox';
 import { StartButton } from '@/components/chat/list/StartButton';
-import { OfflineNotice } from '@/components/chat/OfflineNotice';
 import { SearchResults } from '@/components/chat/search/SearchResults';
 import { useTickFont } from '@/components/chat/Ticks';
 import { TabHeader } from '@/components/people/TabHeader';
-import { Screen, SearchField } from '@/components/ui';
+import { OfflineBanner, Screen, SearchField } from '@/components/ui';
 import { isBlank } from '@/domain/text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -24,7 +23,7 @@ export function ChatsScreen() {
         onChangeText={setQuery}
         className="mx-4 mb-3"
       />
-      <OfflineNotice className="mx-4 mb-3" />
+      <OfflineBanner className="mx-4 mb-3" />
       {isBlank(query) ? (
         <>
           <Inbox />

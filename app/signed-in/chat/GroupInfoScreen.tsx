@@ -3,8 +3,7 @@ import { GroupHeading } from '@/components/chat/group/GroupHeading';
 import { GroupLinks } from '@/components/chat/group/GroupLinks';
 import { MemberList } from '@/components/chat/group/MemberList';
 import { MissingChat } from '@/components/chat/MissingChat';
-import { OfflineNotice } from '@/components/chat/OfflineNotice';
-import { Screen, ScreenHeader, SectionTitle } from '@/components/ui';
+import { OfflineBanner, Screen, ScreenHeader, SectionTitle } from '@/components/ui';
 import { useChat } from '@/hooks/chat/useChat';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/routes';
@@ -23,7 +22,7 @@ export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>) {
         isAdmin={isAdmin}
         header={
           <View className="gap-4 px-4 pt-4">
-            <OfflineNotice />
+            <OfflineBanner />
             <GroupHeading group={group} isAdmin={isAdmin} />
             <GroupLinks group={group} isAdmin={isAdmin} />
             {group.isMember && <SectionTitle title="Members" className="px-1 pt-1" />}

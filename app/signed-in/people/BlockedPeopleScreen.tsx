@@ -3,16 +3,14 @@ import { PeopleList } from '@/components/people/PeopleList';
 import { RelationRow } from '@/components/people/RelationRow';
 import { EmptyState, OfflineBanner, Screen, ScreenHeader, Text } from '@/components/ui';
 import { selectBlockedIds } from '@/features/people/slice';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveState } from '@/hooks/useLiveState';
 
 export function BlockedPeopleScreen() {
   const uids = useLiveState(selectBlockedIds);
-  const isOnline = useIsOnline();
   return (
     <Screen>
       <ScreenHeader title="Blocked people" />
-      {!isOnline && <OfflineBanner className="mx-4 mt-4" />}
+      <OfflineBanner className="mx-4 mt-4" />
       <PeopleList
         sections={[{ uids }]}
         renderRow={(uid) => <RelationRow uid={uid} />}

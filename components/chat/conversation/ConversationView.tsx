@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '@/components/ui';
+import { OfflineBanner, Screen } from '@/components/ui';
 import { useClosedReason } from '@/hooks/chat/useChat';
 import { ConversationContext } from '@/hooks/chat/useConversation';
 import { useOpenConversation } from '@/hooks/chat/useOpenConversation';
 import type { Routes } from '@/types/routes';
 import { Composer } from '../composer/Composer';
-import { OfflineNotice } from '../OfflineNotice';
 import { ConversationSheet } from '../sheets/ConversationSheet';
 import { ClosedNotice } from './ClosedNotice';
 import { ConversationHeader } from './ConversationHeader';
@@ -22,7 +21,7 @@ export function ConversationView({ conversationId, messageId }: Routes['Conversa
     <ConversationContext value={conversation}>
       <Screen>
         <ConversationHeader />
-        <OfflineNotice className="mx-3 mt-2 py-2" />
+        <OfflineBanner className="mx-3 mt-2 py-2" />
         {/* Messages and composer ride on the keyboard as one, so nothing is laid out again. */}
         <View className="flex-1 overflow-hidden">
           <KeyboardStickyView offset={{ opened: bottom }} style={{ flex: 1 }}>

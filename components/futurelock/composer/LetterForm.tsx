@@ -14,7 +14,6 @@ import { hasContent, type Letter } from '@/domain/futurelock/letter';
 import { MAX_LOCK_TEXT_LENGTH } from '@/domain/futurelock/lock';
 import { useComposer } from '@/hooks/futurelock/useComposer';
 import { useSealing } from '@/hooks/futurelock/useSealing';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { AttachmentField } from './AttachmentField';
 import { DayField } from './DayField';
 import { RecipientField } from './RecipientField';
@@ -25,7 +24,6 @@ export function LetterForm({ stored, suggestedId }: { stored: Letter; suggestedI
   const { form, letter, change } = composer;
   const { errors } = useFormState({ control: form.control });
   const { seal, sending, isSealed, error } = useSealing(composer);
-  const isOnline = useIsOnline();
   if (sending || isSealed)
     return <SealingView letter={letter} sending={isSealed ? null : sending} />;
 
@@ -53,7 +51,7 @@ export function LetterForm({ stored, suggestedId }: { stored: Letter; suggestedI
         </>
       }
     >
-      {!isOnline && <OfflineBanner />}
+      <OfflineBanner />
       <RecipientField
         recipientId={letter.recipientId}
         suggestedId={suggestedId}

@@ -1,7 +1,6 @@
 import { Button, FormScreen, InlineError, OfflineBanner } from '@/components/ui';
 import type { Lock } from '@/domain/futurelock/lock';
 import type { Opening } from '@/hooks/futurelock/useOpening';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { Caption } from '../Caption';
 import { Envelope } from '../envelope/Envelope';
@@ -12,7 +11,6 @@ import { LockHeader } from './LockHeader';
 
 export function SealedView({ lock, opening }: { lock: Lock; opening: Opening }) {
   const { uid } = useSession();
-  const isOnline = useIsOnline();
   const isLocked = lock.state === 'locked';
   const isOpening = opening.content !== undefined;
   const isRecipient = lock.recipientId === uid;
@@ -39,7 +37,7 @@ export function SealedView({ lock, opening }: { lock: Lock; opening: Opening }) 
       footer={canOpen ? openButton : deleteButton}
       contentClassName="justify-center gap-6"
     >
-      {!isOnline && <OfflineBanner />}
+      <OfflineBanner />
       <Envelope isOpening={isOpening} onOpened={opening.finishUnsealing} />
       <Caption title={title} note={noteOn(lock, uid)} />
       {isLocked && <Countdown opensAt={lock.opensAt} />}

@@ -1,8 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { useStayAwake } from '@/hooks/useStayAwake';
 
 /** Keeps the screen on for as long as it is mounted. */
 export function StayAwake() {
-  // Letting go fails if Android has already ended the activity, and then there is nothing to undo.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   return null;
 }
