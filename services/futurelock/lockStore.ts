@@ -1,10 +1,10 @@
 import type { Lock, LockContent } from '@/domain/futurelock/lock';
 import { EACH, type Database } from '../database';
+import { openStoredLists } from '../storedLists';
 import type { Side } from './lockFeed';
 
 const MIGRATIONS = [
-  `CREATE TABLE lock_lists (side TEXT PRIMARY KEY, locks TEXT NOT NULL);
-   CREATE TABLE opened_locks (id TEXT PRIMARY KEY, content TEXT NOT NULL);
+  `CREATE TABLE opened_locks (id TEXT PRIMARY KEY, content TEXT NOT NULL);
    CREATE TABLE lock_draft (slot INTEGER PRIMARY KEY CHECK (slot = 1), box TEXT NOT NULL);`,
 ];
 
@@ -20,12 +20,7 @@ export async function openLockStore(database: Database) {
   await database.migrate('futurelock', MIGRATIONS);
 
   return {
-    async readLists(): Promise<Partial<Record<Side, Lock[]>>> {
-      const rows = await database.all<{ side: Side; locks: string }>('SELECT * FROM lock_lists');
-      return Object.fromEntries(rows.map(({ side, locks }) => [side, JSON.parse(locks) as Lock[]]));
-    },
-    saveList: (side: Side, locks: Lock[]) =>
-      database.run('REPLACE INTO lock_lists VALUES (?, ?)', [side, JSON.stringify(locks)]),
+    ...(await openStoredLists<Side, Lock>(database, 'futurelock')),
 
     async readOpened(id: string): Promise<LockContent | undefined> {
       const [row] = await database.all<OpenedRow>('SELECT * FROM opened_locks WHERE id = ?', [id]);
