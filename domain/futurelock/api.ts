@@ -1,31 +1,15 @@
-import { lazy, number, object, string } from 'yup';
+import { lazy, object, string } from 'yup';
 import { action, defineApi } from '../api';
 import { idSchema } from '../ids';
+import { photoFields, videoFields } from '../media/fields';
 import { mediaKeySchema } from '../media/keys';
 import { MAX_VIDEO_SEC } from '../media/limits';
 import { textSchema } from '../text';
 import { DAY } from '../time';
 import { MAX_LOCK_TEXT_LENGTH, type LockContent } from './lock';
 
-const count = number().integer().positive().required();
-const frame = {
-  width: count,
-  height: count,
-  placeholder: string().max(64).nullable().default(null),
-};
-const photo = object({
-  ...frame,
-  kind: string()
-    .oneOf(['photo'] as const)
-    .required(),
-});
-const video = object({
-  ...frame,
-  kind: string()
-    .oneOf(['video'] as const)
-    .required(),
-  durationSec: count.max(MAX_VIDEO_SEC),
-});
+const photo = object(photoFields);
+const video = object({ ...videoFields, durationSec: videoFields.durationSec.max(MAX_VIDEO_SEC) });
 
 const hex256 = string()
   .required()

@@ -1,7 +1,8 @@
 import { Linking, StyleSheet } from 'react-native';
 import { Text, type Tone } from '@/components/ui';
 import { useAttempt } from '@/hooks/useAttempt';
-import { directionOf, splitLinks } from './textShape';
+import { directionOf } from '@/utils/direction';
+import { splitLinks } from './textShape';
 
 interface Props {
   text: string;

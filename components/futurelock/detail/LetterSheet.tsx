@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { directionOf } from '@/components/chat/messages/textShape';
 import { Card, cn, Text } from '@/components/ui';
 import type { Lock, LockContent } from '@/domain/futurelock/lock';
 import { useCorrespondent } from '@/hooks/futurelock/useCorrespondent';
 import { formatLongDate } from '@/utils/dates';
+import { directionOf } from '@/utils/direction';
 import { AttachmentTile } from '../AttachmentTile';
 
 export function LetterSheet({

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { directionOf, isFewEmoji, splitLinks } from '@/components/chat/messages/textShape';
+import { isFewEmoji, splitLinks } from '@/components/chat/messages/textShape';
 import { excerptOf } from '@/components/chat/search/excerpt';
 import { describeGroupLine } from '@/hooks/chat/wording';
+import { directionOf } from '@/utils/direction';
 
 test.each([
   ['See example.com/menu.', ['https://example.com/menu']],
