@@ -6,12 +6,20 @@ import { Provider } from 'react-redux';
 import type { Client } from '@/features/startClient';
 import { ClientContext } from '@/hooks/useClient';
 import { Shell } from './Shell';
+import { StartFailure } from './StartFailure';
 
 export function Root({ starting }: { starting: Promise<Client> }) {
   // Not Suspense: React holds back what follows a fallback for 300 ms.
   const [client, setClient] = useState<Client>();
-  useEffect(() => void starting.then(setClient), [starting]);
-  if (!client) return null;
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    // Left unhandled on this branch, a failure reaches the crash reports.
+    void starting.then(setClient);
+    starting.catch(() => setHasFailed(true));
+  }, [starting]);
+
+  if (!client) return hasFailed ? <StartFailure /> : null;
 
   return (
     <ClientContext value={client}>
