@@ -6,9 +6,12 @@ const release = cloneDeepWith(expo, (value) =>
   typeof value === 'string' && value.startsWith('./assets/') ? `.${value}` : undefined,
 );
 
+const releaseOnly = ['@sentry/react-native/expo', './withoutDevClient'];
+
 module.exports = {
   ...release,
   slug: 'morrow-dev',
+  scheme: 'morrow-dev',
   platforms: [...release.platforms, 'web'],
   ios: {
     ...release.ios,
@@ -21,7 +24,7 @@ module.exports = {
   android: { ...release.android, package: `${release.android.package}.dev` },
   web: { output: 'single', favicon: '../assets/favicon.png' },
   plugins: [
-    ...release.plugins.filter((plugin) => plugin !== '@sentry/react-native/expo'),
+    ...release.plugins.filter((plugin) => !releaseOnly.includes(plugin)),
     '@config-plugins/react-native-webrtc',
     './call/withCallService',
   ],
