@@ -48,6 +48,28 @@ const packages = {
 };
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
+const notOnPhones = "The tests' engines have this, but a phone may not.";
+const membersNotOnPhones = [
+  ...['toSorted', 'throwIfAborted', 'isSubsetOf', 'symmetricDifference'].map((property) => ({
+    property,
+  })),
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    signal: ['reason'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((member) => ({ ...member, message: notOnPhones }));
+
 const colour = String.raw`/(^|[\s[(:])(#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|(rgb|hsl)a?\(\s*\d)/i`;
 
 module.exports = defineConfig([
@@ -91,6 +113,19 @@ module.exports = defineConfig([
           message: 'Take colours from the tokens.',
         },
       ],
+    },
+  },
+  {
+    files: [`{${[...layers, ...leaves]}}/**`],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Buffer', 'crypto', 'document', 'localStorage'].map((name) => ({
+          name,
+          message: notOnPhones,
+        })),
+      ],
+      'no-restricted-properties': ['error', ...membersNotOnPhones],
     },
   },
   // Jest hoists its mocks above the imports, so they load what they need themselves.
