@@ -18,7 +18,18 @@ module.exports = {
     backgroundOpacity: false,
     borderOpacity: false,
     textOpacity: false,
+    // NativeWind drops Tailwind's own on a phone, so `tabular-nums` is defined below.
+    fontVariantNumeric: false,
   },
+  plugins: [
+    ({ addUtilities }) =>
+      addUtilities({
+        '.tabular-nums': {
+          'font-variant-numeric': 'tabular-nums',
+          '-rn-font-variant': 'tabular-nums',
+        },
+      }),
+  ],
   theme: {
     // In place of Tailwind's palette, so that only tokens exist. ThemeScope sets the variables.
     colors: {

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { CallFrame } from '@/components/call/CallFrame';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { areas } from './areas';
+import { closingProfileSheet } from './closingProfileSheet';
 import { linking } from './linking';
 import { Notifications } from './push/Notifications';
 import { Stack } from './routing';
@@ -16,7 +17,10 @@ export function SignedInNavigator() {
       documentTitle={{ enabled: false }}
     >
       <CallFrame>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          UNSTABLE_router={closingProfileSheet}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {areas.map(({ screens }, index) => (
             <Fragment key={index}>{screens}</Fragment>

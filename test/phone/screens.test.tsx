@@ -1,83 +1,18 @@
-import { expectShown, fill, goTo, navigation, press, runApp } from './support/app';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { expectShown, fill, goTo, navigation, openLink, press, runApp } from './support/app';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { doc, setDoc, Timestamp } from 'firebase/firestore';
-import { NativeModules, Platform, processColor, StyleSheet, View } from 'react-native';
+import {
+  DeviceEventEmitter,
+  NativeModules,
+  Platform,
+  processColor,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { palettes } from '@/constants/theme';
 import { convertTimes } from '@/domain/call/record';
-import { photo, ringingCall, video } from './support/documents';
-
-const contact = 'ana@example.com';
-const direct = { conversationId: 'ana_ben' };
-const group = { conversationId: 'group-swimmers' };
-
-const SIGNED_OUT_SCREENS = [
-  ['Welcome', undefined, ['Friends, today and tomorrow.']],
-  ['CreateAccount', { contact }, ['Username']],
-  ['ForgotPassword', { contact }, ['Get back in']],
-  ['NewPassword', { contact }, [/ana@example.com/, 'New password']],
-  ['Code', undefined, ['Enter the code']],
-];
-
-const TABS = [
-  ['Chats', 'Search chats and messages'],
-  ['Status', 'My status'],
-  ['Discover', /Dev Patel/],
-  ['FutureLock', /From Ben Okafor/],
-  ['Ludo', 'Recent results'],
-];
-
-const SCREENS = [
-  [
-    'Conversation',
-    direct,
-    ['Swim tomorrow?', 'At nine', /👍/, 'The lake', 'The dive', /voice note/i, /Missed/, /deleted/],
-  ],
-  ['Conversation', group, [/You created/, 'North shore, 0 votes', /^Photo/]],
-  ['ArchivedChats', undefined, ['No archived chats']],
-  ['NewChat', undefined, ['Cleo Marsh']],
-  ['NewGroup', undefined, ['Group name', 'Cleo Marsh']],
-  ['GroupInfo', group, ['Members', 'Ben Okafor']],
-  ['AddMembers', group, ['Cleo Marsh']],
-  ['Gallery', direct, [/^Video/]],
-  ['NewPoll', group, ['Allow several answers']],
-  [
-    'MediaViewer',
-    { items: [{ media: photo, caption: 'The lake' }, { media: video }], index: 0 },
-    ['The lake', 'Save or share'],
-  ],
-  ['StatusComposer', undefined, ['Status text']],
-  ['StatusViewer', { ownerId: 'ana' }, ['Gone swimming', 'Viewed by 1']],
-  ['StatusViewer', { ownerId: 'ben' }, ['The dive', 'Reply']],
-  ['Profile', { uid: 'ben' }, ['@ben', 'Block']],
-  ['Report', { uid: 'ben' }, ['Report Ben Okafor', 'Spam']],
-  ['BlockedPeople', undefined, ['Eve Lund']],
-  ['NotificationSettings', undefined, ['Notify me about']],
-  ['FutureLockComposer', undefined, ['Seal it']],
-  ['FutureLockDetail', { lockId: 'locked' }, [/2 days/]],
-  ['FutureLockDetail', { lockId: 'opened' }, ['Happy birthday, Ana!']],
-  ['NewLudoGame', undefined, ['Team Up', 'Cleo Marsh']],
-  ['LudoGame', { gameId: 'inviting' }, ['Start game']],
-  ['LudoGame', { gameId: 'running' }, ['Ludo board', 'Roll']],
-  ['LudoGame', { gameId: 'finished' }, ['Ludo board', 'All four tokens are home.']],
-  ['LudoDice', { gameId: 'finished' }, ['The dice were fair']],
-  ['Settings', undefined, ['Ana Silva', 'Sign out']],
-  ['EditProfile', undefined, ['Username']],
-  ['ChangeContact', undefined, ['New e-mail or phone']],
-  ['ChangePassword', undefined, ['Current password']],
-  ['TwoStep', undefined, ['Add a second lock']],
-  ['Code', undefined, ['Enter the code']],
-  ['Devices', undefined, ['Kitchen tablet']],
-  ['Appearance', undefined, ['Dark']],
-  ['DeleteAccount', undefined, ['Type DELETE to confirm']],
-];
-
-const SHEETS = [
-  ['Start a chat', 'Tabs', undefined, 'New group'],
-  ['Attach', 'Conversation', direct, 'Take photo'],
-  ['Chat options', 'Conversation', direct, 'Photos and videos'],
-  ['Voice call', 'Conversation', group, 'Voice call with'],
-  ['Game options', 'LudoGame', { gameId: 'running' }, 'Leave game'],
-];
+import { ringingCall } from './support/documents';
+import { contact, direct, SCREENS, SHEETS, SIGNED_OUT_SCREENS, TABS } from './support/tour';
 
 const connection = {
   receive() {},
@@ -92,6 +27,9 @@ const operatorAdapters = {
   connectPushService: () => ({ register: async () => 'address', onMessage: () => () => {} }),
   callTransport: { connect: jest.fn(() => connection), Video: View },
 };
+
+const colourOf = (text) =>
+  processColor(StyleSheet.flatten(screen.getByText(text).props.style).color);
 
 function testScreens(screens, testedOtherwise = []) {
   test.each(screens)('%s draws its content (%#)', async (name, params, contents) => {
@@ -110,8 +48,7 @@ describe('signed out', () => {
   testScreens(SIGNED_OUT_SCREENS);
 
   test("classes become styles, in the theme's colours", () => {
-    const { color } = StyleSheet.flatten(screen.getByText('Morrow').props.style);
-    expect(processColor(color)).toBe(processColor(palettes.light.ink));
+    expect(colourOf('Morrow')).toBe(processColor(palettes.light.ink));
   });
 
   test('signing in leads to the chats', async () => {
@@ -142,6 +79,36 @@ describe('signed in', () => {
     goTo('Conversation', direct);
     await userEvent.longPress(await screen.findByText('At nine'));
     await expectShown('Delete for me');
+  });
+
+  test('the dark theme reaches a screen that is already drawn', async () => {
+    goTo('Appearance');
+    await press('Dark', 'radio');
+    await waitFor(() => expect(colourOf('Appearance')).toBe(processColor(palettes.dark.ink)));
+  });
+
+  test("a link opens its screen in the profile sheet's place", async () => {
+    goTo('Profile', { uid: 'ana' });
+    openLink('morrow://chat/ana_ben');
+    await expectShown('At nine');
+    expect(
+      navigation()
+        .getState()
+        .routes.map(({ name }) => name),
+    ).toEqual(['Tabs', 'Conversation']);
+  });
+
+  test('going back asks before typed text is lost', async () => {
+    goTo('StatusComposer');
+    await fill('Status text', 'Off to the lake');
+    if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    else await press('Close');
+    await expectShown('Discard this status?');
+  });
+
+  test("a countdown's digits keep their width", async () => {
+    goTo('LudoGame', { gameId: 'inviting' });
+    expect(await screen.findByText(/\d:\d\d/)).toHaveStyle({ fontVariant: 'tabular-nums' });
   });
 
   test('two-step sign-in asks for a code', async () => {

@@ -2,7 +2,7 @@ import './hermes';
 import './nativeModules';
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Linking } from 'react-native';
 import { openSocket } from './network';
 import { startApp } from '@/app/startApp';
 import { phoneAdapters } from '@/services/phoneAdapters';
@@ -59,9 +59,11 @@ export function runApp({ isSignedIn = true, operatorAdapters = {} } = {}) {
 
 /** That of the stack's first screen. */
 export const navigation = () =>
-  screen.UNSAFE_root.find(({ props }) => props.route && props.navigation).props.navigation;
+  screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation)[0].props.navigation;
 
 export const goTo = (name, params?) => act(() => navigation().navigate(name, params));
+
+export const openLink = (url) => act(() => Linking.addEventListener.mock.lastCall[1]({ url }));
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
