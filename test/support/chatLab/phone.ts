@@ -10,7 +10,7 @@ import { createStore } from '@/features/store';
 import { connectBackend } from '@/services/backend';
 import { openDatabase } from '@/services/database';
 import { auth } from '../admin';
-import { nodeAdapters, randomId, stopLater } from '../client';
+import { nodeAdapters, randomId } from '../client';
 
 /** Chat and media as the app runs them, without the other areas and their listeners. */
 export async function openLabPhone(options) {
@@ -21,6 +21,7 @@ export async function openLabPhone(options) {
     disk,
     adapters,
     onError,
+    running,
     isOnline = true,
     port = PORTS.firestore,
   } = options;
@@ -50,11 +51,13 @@ export async function openLabPhone(options) {
   setOnline(isOnline);
   followNetwork(core);
 
-  const kill = stopLater(async () => {
+  async function kill() {
+    if (!running.delete(kill)) return;
     lifetime.abort();
     await Promise.all([close(), core.database.close()]);
     await deleteApp(backend.auth.app);
-  });
+  }
+  running.add(kill);
 
   return {
     ...core,

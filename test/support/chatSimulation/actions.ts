@@ -86,7 +86,7 @@ async function read(world, device) {
   world.viewedAt.set(key, Date.now());
 }
 
-const ASIDES = [read, read, read, react, react, edit, edit, deleteForMe, deleteForEveryone];
+const ASIDES = [read, read, react, react, react, edit, edit, deleteForMe, deleteForEveryone];
 
 /** Something else that members do between messages. A fault may refuse it, and then nothing is expected of it. */
 export function doAside(world, device) {

@@ -6,11 +6,11 @@ import { send } from './actions';
 // Each strikes one device while it sends, lasts `spell` milliseconds, and then mends what it broke.
 
 async function cut(world, device, spell, traffic) {
-  device.cable.lose(traffic);
+  device.relay.lose(traffic);
   void send(world, device);
   await delay(spell);
   device.phone.setOnline(false);
-  device.cable.mend();
+  device.relay.mend();
 }
 
 export const FAULTS = {

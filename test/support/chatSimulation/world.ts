@@ -1,13 +1,13 @@
 import { fillableDisk, breakableUploads } from '../chatFaults';
 import { until } from '../chatLab/until';
-import { openCable } from './cable';
+import { openRelay } from '../chatLab/relay';
 import { watchTicks } from './ticks';
 
 async function openDevice(world, member, name) {
   const device = {
     name,
     uid: member.uid,
-    cable: await openCable(),
+    relay: await openRelay(),
     disk: fillableDisk(),
     failsUploads: false,
   };
@@ -19,9 +19,9 @@ async function openDevice(world, member, name) {
   }
 
   device.restart = async () => adopt(await device.phone.restart());
-  const { cable, disk } = device;
+  const { relay, disk } = device;
   const adapters = breakableUploads(() => device.failsUploads);
-  adopt(await world.lab.openPhone(member, { port: cable.port, disk, adapters, sendsFiles: true }));
+  adopt(await world.lab.openPhone(member, { port: relay.port, disk, adapters, sendsFiles: true }));
   await until(() => !device.phone.chat.inbox.get().isLoading);
   return device;
 }
