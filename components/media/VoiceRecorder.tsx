@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '@/components/ui';
 import type { Local, Voice } from '@/domain/media/types';
@@ -9,11 +10,19 @@ import { HeldBar } from './voice/HeldBar';
 import { MicrophoneButton } from './voice/MicrophoneButton';
 import { RecorderHint } from './voice/RecorderHint';
 
+interface Props {
+  onRecorded: (note: Local<Voice>) => void;
+  /** Tells whether it holds a note while the hands are free. Unmounting it then deletes the note. */
+  onHandsFree: (holdsNote: boolean) => void;
+}
+
 /** The microphone at the end of a composer's row. While in use it covers the rest of that row. */
-export function VoiceRecorder({ onRecorded }: { onRecorded: (note: Local<Voice>) => void }) {
+export function VoiceRecorder({ onRecorded, onHandsFree }: Props) {
   const recorder = useVoiceRecorder(onRecorded);
   const { phase, isAvailable, needsNoFinger } = recorder;
   const isExplaining = phase === 'hint' && !isAvailable;
+
+  useEffect(() => onHandsFree(needsNoFinger), [onHandsFree, needsNoFinger]);
 
   return (
     <>

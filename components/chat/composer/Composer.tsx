@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 import { VoiceRecorder } from '@/components/media/VoiceRecorder';
 import { Counter, IconButton, InlineError, Input } from '@/components/ui';
@@ -13,6 +13,7 @@ import { IntentBar } from './IntentBar';
 export function Composer() {
   const { text, intent, isEditing, isSaving, error, change, submit, sendFiles } = useComposer();
   const input = useRef<TextInput>(null);
+  const [hasVoiceNote, setHasVoiceNote] = useState(false);
 
   useEffect(() => {
     if (intent) input.current?.focus();
@@ -38,7 +39,7 @@ export function Composer() {
           className="max-h-36 min-h-11 flex-1 px-1 py-3 web:[field-sizing:content]"
           onChangeText={change}
         />
-        {isEditing || !isBlank(text) ? (
+        {(isEditing || !isBlank(text)) && !hasVoiceNote ? (
           <IconButton
             icon={isEditing ? Check : SendHorizontal}
             label={isEditing ? 'Save' : 'Send'}
@@ -47,7 +48,7 @@ export function Composer() {
             onPress={submit}
           />
         ) : (
-          <VoiceRecorder onRecorded={(note) => sendFiles([note])} />
+          <VoiceRecorder onRecorded={(note) => sendFiles([note])} onHandsFree={setHasVoiceNote} />
         )}
       </View>
     </View>

@@ -69,6 +69,11 @@ test('voice notes are recorded with or without holding, and play one at a time',
     await expect(ana.getByText('Hold to record')).toBeVisible();
     await button(ana, 'Start recording hands-free').click();
     await recordedFor(ana, 4);
+    // A swipe to reply gives the covered field the keyboard, and a key must not cost the note.
+    const field = ana.getByRole('textbox', { name: 'Message', exact: true });
+    await field.fill('a');
+    await expect(ana.getByRole('timer')).toBeVisible();
+    await field.clear();
     await expect(ana.getByRole('slider')).toHaveCount(0);
     await button(ana, 'Send voice note').click();
     await expect(notes).toHaveCount(1);
