@@ -53,7 +53,7 @@ export async function signedInApp(member) {
 }
 
 /** The bare SDK, signed out. */
-export function visitor() {
+export async function visitor() {
   const backend = connectBackend(await relayedSettings(), randomId(), inMemoryPersistence);
   stopLater(() => deleteApp(backend.auth.app));
   return backend;
@@ -61,7 +61,7 @@ export function visitor() {
 
 /** The bare SDK, with the token that a password alone earns. */
 export async function passwordHolder({ contact, password }) {
-  const backend = visitor();
+  const backend = await visitor();
   const { user } = await signInWithEmailAndPassword(backend.auth, signInAddress(contact), password);
   return { ...backend, user, proof: await user.getIdToken() };
 }

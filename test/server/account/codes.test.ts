@@ -27,7 +27,8 @@ test('a code is stored hashed, serves one purpose, and works once', async () => 
   expect(stored.flatMap(Object.values).map(String)).not.toContain(code);
 
   const reset = { ...member, code, deviceName: 'Pixel' };
-  await expect(visitor().call(accountApi.resetPassword, reset)).rejects.toMatchObject({
+  const anyone = await visitor();
+  await expect(anyone.call(accountApi.resetPassword, reset)).rejects.toMatchObject({
     field: 'code',
   });
   await enter(code);

@@ -11,7 +11,7 @@ afterEach(stopClients);
 
 /** Asks for the code, and gives the step that uses it. */
 async function beginSignUp(details) {
-  const { call } = visitor();
+  const { call } = await visitor();
   await call(accountApi.requestSignUp, details);
   const code = await waitForCode(details.contact);
   return (changes = {}) =>
@@ -89,7 +89,7 @@ test('only one who has the code learns that a contact has an account', async () 
 
 test('an address registered through Firebase alone admits nobody, and goes to its owner', async () => {
   const details = newDetails();
-  const squatter = visitor();
+  const squatter = await visitor();
   const { user } = await createUserWithEmailAndPassword(
     squatter.auth,
     details.contact,
