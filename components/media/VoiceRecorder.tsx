@@ -12,17 +12,17 @@ import { RecorderHint } from './voice/RecorderHint';
 
 interface Props {
   onRecorded: (note: Local<Voice>) => void;
-  /** Tells whether it holds a note while the hands are free. Unmounting it then deletes the note. */
-  onHandsFree: (holdsNote: boolean) => void;
+  /** Tells whether it holds a note, which unmounting it would delete. */
+  onHoldsNote: (holdsNote: boolean) => void;
 }
 
 /** The microphone at the end of a composer's row. While in use it covers the rest of that row. */
-export function VoiceRecorder({ onRecorded, onHandsFree }: Props) {
+export function VoiceRecorder({ onRecorded, onHoldsNote }: Props) {
   const recorder = useVoiceRecorder(onRecorded);
-  const { phase, isAvailable, needsNoFinger } = recorder;
+  const { phase, isAvailable, needsNoFinger, holdsNote } = recorder;
   const isExplaining = phase === 'hint' && !isAvailable;
 
-  useEffect(() => onHandsFree(needsNoFinger), [onHandsFree, needsNoFinger]);
+  useEffect(() => onHoldsNote(holdsNote), [onHoldsNote, holdsNote]);
 
   return (
     <>

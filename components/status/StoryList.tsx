@@ -30,7 +30,6 @@ function NoStories() {
 
 export function StoryList() {
   const { unviewed, viewed } = useLiveState(selectStories);
-  const isOnline = useIsOnline();
   const now = useServerTime(MINUTE);
 
   return (

@@ -29,6 +29,7 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   // A gesture's events can come faster than React draws, and each must see what the last one did.
   const [phase] = useState(() => createObservable<Phase>('idle'));
   const shownPhase = useObservable(phase);
+  const [isFinishing, setIsFinishing] = useState(false);
   const needsNoFinger = shownPhase === 'handsFree' || shownPhase === 'stopped';
   useDiscardGuard(needsNoFinger, 'Discard this voice note?');
   const isAvailable = media.isSetUp && !microphone.isBlocked;
@@ -59,13 +60,12 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   useEffect(() => () => void recording.cancel().catch(reportError), [recording, reportError]);
 
   function send() {
+    setIsFinishing(true);
     phase.set('idle');
-    recording
+    void recording
       .finish()
-      .then(
-        (note) => (note ? onRecorded(note) : phase.get() === 'idle' && phase.set('hint')),
-        fail,
-      );
+      .then((note) => (note ? onRecorded(note) : phase.get() === 'idle' && phase.set('hint')), fail)
+      .finally(() => setIsFinishing(false));
   }
 
   function cancel() {
@@ -81,6 +81,7 @@ export function useVoiceRecorder(onRecorded: (note: Local<Voice>) => void) {
   return {
     phase: shownPhase,
     needsNoFinger,
+    holdsNote: needsNoFinger || isFinishing,
     meter: recording.meter,
     isAvailable,
     send,

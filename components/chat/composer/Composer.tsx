@@ -48,7 +48,7 @@ export function Composer() {
             onPress={submit}
           />
         ) : (
-          <VoiceRecorder onRecorded={(note) => sendFiles([note])} onHandsFree={setHasVoiceNote} />
+          <VoiceRecorder onRecorded={(note) => sendFiles([note])} onHoldsNote={setHasVoiceNote} />
         )}
       </View>
     </View>
