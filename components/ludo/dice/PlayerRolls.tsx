@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Card, Text } from '@/components/ui';
+import { Card, Text, Touchable } from '@/components/ui';
 import type { Seat } from '@/domain/ludo/board';
 import { FACES } from '@/domain/ludo/dice';
 import { counted } from '@/domain/wording';
 import { usePerson } from '@/hooks/people/usePerson';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useColors } from '@/hooks/useColors';
 import { DieFace } from '../DieFace';
 import { seatLooks } from '../seatLooks';
@@ -19,6 +20,7 @@ interface Props {
 
 /** How often a player rolled each face, and their rolls in order. */
 export function PlayerRolls({ uid, seat, rolls }: Props) {
+  const navigation = useAppNavigation();
   const { displayName } = usePerson(uid);
   const backgroundColor = useColors()[seatLooks[seat].soft];
   const bars = FACES.map((face) => ({ face, count: rolls.filter((roll) => roll === face).length }));
@@ -26,7 +28,10 @@ export function PlayerRolls({ uid, seat, rolls }: Props) {
 
   return (
     <Card role="group" aria-label={`Rolls of ${displayName}`} className="gap-3">
-      <View className="flex-row items-center gap-2.5">
+      <Touchable
+        className="-my-1.5 min-h-11 flex-row items-center gap-2.5"
+        onPress={() => navigation.navigate('Profile', { uid })}
+      >
         <PersonAvatar uid={uid} size={32} />
         <Text variant="strong" numberOfLines={1} className="flex-1 text-left">
           {displayName}
@@ -34,7 +39,7 @@ export function PlayerRolls({ uid, seat, rolls }: Props) {
         <Text variant="caption" tone="muted">
           {counted(rolls.length, 'roll')}
         </Text>
-      </View>
+      </Touchable>
       {rolls.length > 0 && (
         <>
           <View className="flex-row items-end gap-2">
