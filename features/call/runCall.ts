@@ -34,6 +34,8 @@ export function runCall(
   const incoming = createGate<string>();
   const ringOut = debounce(() => end('unanswered'), RING_TIME + GRACE, { signal });
   const giveUpLink = debounce(() => end('failed'), SILENCE_LIMIT + GRACE, { signal });
+  // A tick later, since drawing the next screen first would hold back the request and the reply.
+  const awaitLinkSoon = debounce(awaitLink, 0, { signal });
   let record: CallRecord | undefined;
   let media: ReturnType<typeof openMedia> | undefined;
 
@@ -46,6 +48,7 @@ export function runCall(
 
   function fail(error: unknown) {
     if (signal.aborted) return;
+    awaitLinkSoon.flush();
     core.reportError(error);
     end('failed', describeError(error));
   }
@@ -101,7 +104,7 @@ export function runCall(
   async function accept() {
     if (!record || media) return;
     try {
-      awaitLink();
+      awaitLinkSoon();
       connect(record);
       follow(await core.call(callApi.answer, { callId: record.id }));
     } catch (error) {

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { idSchema } from '@/domain/ids';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Game, Invitation, StartedGame } from '@/domain/ludo/game';
@@ -46,6 +47,13 @@ export function createTable(core: SessionCore, gameId: string) {
     return table.kind === 'playing' && askedOf(uid, table) === what ? table.game.stateNumber : null;
   }
 
+  /** It waits a tick, since drawing the move first would hold back its request. */
+  async function anticipateMove(token: number, n: number) {
+    await delay(0);
+    if (stateNumberIfAsked('move') !== n) return undefined;
+    return playback?.anticipate({ kind: 'move', uid, token, n });
+  }
+
   return {
     get,
     subscribe,
@@ -83,9 +91,9 @@ export function createTable(core: SessionCore, gameId: string) {
     async move(token: number) {
       const stateNumber = stateNumberIfAsked('move');
       if (stateNumber === null) return;
-      const sending = call(ludoApi.move, { gameId, stateNumber, token });
-      const takeBack = playback?.anticipate({ kind: 'move', uid, token, n: stateNumber });
-      await sending.catch((error) => {
+      const anticipating = anticipateMove(token, stateNumber);
+      await call(ludoApi.move, { gameId, stateNumber, token }).catch(async (error) => {
+        const takeBack = await anticipating;
         takeBack?.();
         throw error;
       });
