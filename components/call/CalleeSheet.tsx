@@ -1,8 +1,12 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { EmptyState, Sheet, useAfterSheet } from '@/components/ui';
 import type { CallKind } from '@/domain/call/record';
+import { PeopleList } from '../people/PeopleList';
 import { PersonRow } from '../people/PersonRow';
 import { KIND_NAMES } from './callWords';
+
+/** A longer list takes the whole height, and draws only the rows in sight. */
+const MOST_THAT_FIT = 8;
 
 function CalleeRow({ uid, onPick }: { uid: string; onPick: () => void }) {
   const afterSheet = useAfterSheet();
@@ -19,15 +23,24 @@ interface Props {
 
 /** Asks whom of a group to call. */
 export function CalleeSheet({ kind, calleeIds, onPick, onClose }: Props) {
+  const isLong = calleeIds.length > MOST_THAT_FIT;
+  const rowOf = (uid: string) => (
+    <CalleeRow key={uid} uid={uid} onPick={() => kind && onPick(uid, kind)} />
+  );
+
   return (
     <Sheet
       visible={kind !== undefined}
       title={kind ? `${KIND_NAMES[kind]} with` : ''}
+      fill={isLong}
       contentClassName="px-0"
       onClose={onClose}
     >
-      {kind &&
-        calleeIds.map((uid) => <CalleeRow key={uid} uid={uid} onPick={() => onPick(uid, kind)} />)}
+      {isLong ? (
+        <PeopleList sections={[{ uids: calleeIds }]} renderRow={rowOf} />
+      ) : (
+        calleeIds.map(rowOf)
+      )}
       {calleeIds.length === 0 && (
         <EmptyState
           icon={UsersRound}

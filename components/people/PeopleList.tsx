@@ -7,7 +7,7 @@ interface Props {
   sections: { title?: string; uids: readonly string[] }[];
   renderRow: (uid: string) => ReactElement;
   header?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
 }
 
 export function PeopleList({ sections, renderRow, header, empty }: Props) {

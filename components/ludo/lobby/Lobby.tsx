@@ -1,7 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import Dices from 'lucide-react-native/icons/dices';
-import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, SectionTitle, SkeletonRows } from '@/components/ui';
+import type { Game, Invitation } from '@/domain/ludo/game';
 import { describeError } from '@/domain/refusal';
 import { useLobby } from '@/hooks/ludo/useLobby';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,35 +11,31 @@ import { GameRow } from './GameRow';
 import { InviteRow } from './InviteRow';
 import { ModeCards } from './ModeCards';
 
+const inviteRow = (game: Invitation) => <InviteRow key={game.id} game={game} />;
+const gameRow = (game: Game) => <GameRow key={game.id} game={game} />;
+// For a moment, a game that has just ended can be among the live ones too.
+const resultRow = (game: Game) => <GameRow key={`${game.id} result`} game={game} />;
+
+const section = (title: string, rows: ReactElement[]) =>
+  rows.length > 0 ? [<SectionTitle key={title} title={title} />, ...rows] : [];
+
 export function Lobby() {
   const navigation = useAppNavigation();
   const [showsRules, setShowsRules] = useState(false);
   const { invites, inProgress, results } = useLobby();
-  const ended = results.data ?? [];
-  const isEmpty = results.isSuccess && invites.length + inProgress.length + ended.length === 0;
+  const rows = [
+    ...section('Invites', invites.map(inviteRow)),
+    ...section('In progress', inProgress.map(gameRow)),
+    ...section('Recent results', results.data?.map(resultRow) ?? []),
+  ];
 
-  return (
-    <ScrollView contentContainerClassName="pb-4">
-      <ModeCards onChoose={(mode) => navigation.navigate('NewLudoGame', { mode })} />
-
-      {invites.length > 0 && <SectionTitle title="Invites" />}
-      {invites.map((game) => (
-        <InviteRow key={game.id} game={game} />
-      ))}
-      {inProgress.length > 0 && <SectionTitle title="In progress" />}
-      {inProgress.map((game) => (
-        <GameRow key={game.id} game={game} />
-      ))}
-      {ended.length > 0 && <SectionTitle title="Recent results" />}
-      {ended.map((game) => (
-        <GameRow key={game.id} game={game} />
-      ))}
-
+  const footer = (
+    <>
       {results.isPending && <SkeletonRows count={2} />}
       {results.isError && (
         <ErrorState message={describeError(results.error)} onRetry={results.refetch} />
       )}
-      {isEmpty && (
+      {results.isSuccess && rows.length === 0 && (
         <EmptyState
           icon={Dices}
           title="No games yet"
@@ -46,15 +43,29 @@ export function Lobby() {
           className="pb-2"
         />
       )}
-
       <Button
         label="How to play"
         variant="plain"
         size="small"
-        className="self-center"
+        className="mb-4 self-center"
         onPress={() => setShowsRules(true)}
       />
+    </>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={({ key }) => String(key)}
+        renderItem={({ item }) => item}
+        ListHeaderComponent={
+          <ModeCards onChoose={(mode) => navigation.navigate('NewLudoGame', { mode })} />
+        }
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
       <RulesSheet visible={showsRules} onClose={() => setShowsRules(false)} />
-    </ScrollView>
+    </>
   );
 }
