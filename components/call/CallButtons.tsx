@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
@@ -18,9 +19,8 @@ interface Props {
 export function CallButtons({ memberIds, isGroup }: Props) {
   const { place, isBlocked } = usePlaceCall();
   const [choosingFor, setChoosingFor] = useState<CallKind>();
-  const calleeIds = useConnections()
-    .map(({ uid }) => uid)
-    .filter((uid) => memberIds.includes(uid));
+  const connectedIds = useConnections().map(({ uid }) => uid);
+  const calleeIds = intersection(connectedIds, memberIds);
   const peerId = isGroup ? undefined : calleeIds[0];
   if (!isGroup && !peerId) return null;
 

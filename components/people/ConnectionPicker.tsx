@@ -42,7 +42,8 @@ function CheckRow({ uid, selected, onChange, max = Infinity }: Many & { uid: str
 /** A searchable list of one's connections. It fills its parent, and scrolls by itself. */
 export function ConnectionPicker({ exclude, header, ...choice }: Props) {
   const [text, setText] = useState('');
-  const offered = useConnections().filter(({ uid }) => !exclude?.includes(uid));
+  const excluded = new Set(exclude);
+  const offered = useConnections().filter(({ uid }) => !excluded.has(uid));
 
   return (
     <View className="flex-1">

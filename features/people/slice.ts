@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
 import type { Connection } from '@/domain/people/connection';
 import type { Person } from '@/domain/people/person';
 
@@ -18,11 +19,14 @@ const initialState: PeopleState = { byId: {} };
 const NOBODY: string[] = [];
 const alphabet = new Intl.Collator();
 
-function inNameOrder(byId: PeopleState['byId'], uids = NOBODY): Person[] {
-  return uids
-    .flatMap((uid) => byId[uid] ?? [])
-    .sort((a, b) => alphabet.compare(a.displayName, b.displayName));
-}
+/** Remembered, so that learning a stranger's name neither sorts nor draws the connections again. */
+const inNameOrder = lruMemoize(
+  (people: Person[]) => [...people].sort((a, b) => alphabet.compare(a.displayName, b.displayName)),
+  isEqual,
+);
+
+const selectConnectedIds = (state: PeopleState) => state.connectedIds ?? NOBODY;
+const selectConnectedSet = createSelector([selectConnectedIds], (uids) => new Set(uids));
 
 export const peopleSlice = createSlice({
   name: 'people',
@@ -39,11 +43,11 @@ export const peopleSlice = createSlice({
     selectPeople: (state) => state.byId,
     selectPerson: (state, uid: string) => state.byId[uid],
     selectConnections: createSelector(
-      [(state: PeopleState) => state.byId, (state: PeopleState) => state.connectedIds],
-      inNameOrder,
+      [(state: PeopleState) => state.byId, selectConnectedIds],
+      (byId, uids) => inNameOrder(uids.flatMap((uid) => byId[uid] ?? [])),
     ),
     selectKnowsConnections: (state) => state.connectedIds !== undefined,
-    selectIsConnected: (state, uid: string) => state.connectedIds?.includes(uid) ?? false,
+    selectIsConnected: (state, uid: string) => selectConnectedSet(state).has(uid),
     selectBlockedIds: (state) => state.blockedIds ?? NOBODY,
     selectIsBlocked: (state, uid: string) => state.blockedIds?.includes(uid) ?? false,
     selectRequests: (state) => state.requests,

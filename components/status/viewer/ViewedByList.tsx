@@ -13,16 +13,14 @@ export function ViewedByList({ views }: { views: StatusView[] | undefined }) {
   const isOnline = useIsOnline();
   if (!views) return isOnline ? <SkeletonRows count={3} /> : <OfflineState />;
 
-  const times = new Map(
-    views.map(({ viewerId, viewedAt }) => [viewerId, formatDayAndTime(viewedAt)]),
-  );
+  const times = new Map(views.map(({ viewerId, viewedAt }) => [viewerId, viewedAt]));
   return (
     <PeopleList
       sections={[{ uids: [...times.keys()] }]}
       renderRow={(uid) => (
         <PersonRow
           uid={uid}
-          subtitle={times.get(uid)}
+          subtitle={formatDayAndTime(times.get(uid) ?? 0)}
           onPress={() => afterSheet(() => navigation.navigate('Profile', { uid }))}
         />
       )}
