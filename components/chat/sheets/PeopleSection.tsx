@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui';
+import { PersonLines } from './PersonLines';
 
 /** A titled and counted list of PersonLines. An empty one is not drawn. */
 export function PeopleSection({ title, children }: { title: string; children: ReactElement[] }) {
@@ -8,9 +8,7 @@ export function PeopleSection({ title, children }: { title: string; children: Re
   return (
     <>
       <SectionTitle title={`${title} · ${children.length}`} className="px-0 pb-1" />
-      <View role="list" aria-label={title}>
-        {children}
-      </View>
+      <PersonLines label={title}>{children}</PersonLines>
     </>
   );
 }

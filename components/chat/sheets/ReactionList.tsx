@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit';
-import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
 import { useClosedReason } from '@/hooks/chat/useChat';
 import { useReaction } from '@/hooks/chat/useReaction';
 import { useSession } from '@/hooks/useSession';
 import { PersonLine } from './PersonLine';
+import { PersonLines } from './PersonLines';
 
 export function ReactionList({ message }: { message: Message }) {
   const { uid } = useSession();
@@ -14,7 +14,7 @@ export function ReactionList({ message }: { message: Message }) {
   const ownFirst = partition(message.reactions, ({ userId }) => userId === uid).flat();
 
   return (
-    <View role="list">
+    <PersonLines>
       {ownFirst.map(({ userId, emoji }) => (
         <PersonLine key={userId} uid={userId}>
           {userId === uid && isOpen && (
@@ -29,6 +29,6 @@ export function ReactionList({ message }: { message: Message }) {
           </Text>
         </PersonLine>
       ))}
-    </View>
+    </PersonLines>
   );
 }
