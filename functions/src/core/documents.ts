@@ -2,6 +2,7 @@ import {
   GrpcStatus,
   type DocumentData,
   type DocumentReference,
+  type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
 
@@ -10,8 +11,21 @@ export function read<Data>(ref: DocumentReference<Data>, transaction?: Transacti
   return transaction ? transaction.get(ref) : ref.get();
 }
 
+function unlessMissing(error: { code?: GrpcStatus }): void {
+  if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+}
+
 export async function updateIfExists(ref: DocumentReference, fields: DocumentData): Promise<void> {
-  await ref.update(fields).catch((error: { code?: GrpcStatus }) => {
-    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-  });
+  await ref.update(fields).catch(unlessMissing);
+}
+
+/** Many writes go in each request, and one that fails stops no other. */
+export async function updateThoseThatExist(
+  db: Firestore,
+  refs: DocumentReference[],
+  fields: DocumentData,
+): Promise<void> {
+  const writer = db.bulkWriter({ throttling: false });
+  const updates = refs.map((ref) => writer.update(ref, fields).catch(unlessMissing));
+  await Promise.all([...updates, writer.close()]);
 }

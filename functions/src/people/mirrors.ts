@@ -1,8 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { cardOf } from '@/domain/people/person';
-import { updateIfExists } from '../core/documents';
-import { forEachDocument } from '../core/forEachDocument';
+import { updateThoseThatExist } from '../core/documents';
 import type { Context } from '../core/server';
 import { friendsOf } from './documents';
 import { personOf } from './relations';
@@ -18,9 +17,9 @@ export async function updateMirrors(
 ): Promise<void> {
   let copied: DocumentData | undefined;
   for (let fields = await readFields(); !isEqual(fields, copied); fields = await readFields()) {
-    await forEachDocument(friendsOf(db, uid), (friend) =>
-      updateIfExists(friendsOf(db, friend.id).doc(uid), fields),
-    );
+    const { docs } = await friendsOf(db, uid).select().get();
+    const mirrors = docs.map((friend) => friendsOf(db, friend.id).doc(uid));
+    await updateThoseThatExist(db, mirrors, fields);
     copied = fields;
   }
 }

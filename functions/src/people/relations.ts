@@ -1,4 +1,5 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { ConnectionDocument } from '@/domain/people/connection';
 import { toPerson, type Person } from '@/domain/people/person';
 import { Refusal } from '@/domain/refusal';
 import { read } from '../core/documents';
@@ -7,24 +8,24 @@ import { blockRef, connectionRef, profiles } from './documents';
 
 type Store = Pick<Server, 'db'>;
 
+const isAccepted = (connection: DocumentSnapshot<ConnectionDocument>) =>
+  connection.data()?.status === 'accepted';
+
 /** A block ends the connection, so two who are connected have not blocked each other. */
 export async function areConnected({ db }: Store, a: string, b: string, transaction?: Transaction) {
-  const connection = await read(connectionRef(db, a, b), transaction);
-  return connection.data()?.status === 'accepted';
+  return isAccepted(await read(connectionRef(db, a, b), transaction));
 }
 
 /** Refuses unless `uid` is connected with each of the others. */
 export async function requireConnected(
-  store: Store,
+  { db }: Store,
   uid: string,
   others: string | string[],
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<void> {
-  const answers = await Promise.all(
-    [others].flat().map((other) => areConnected(store, uid, other, transaction)),
-  );
-  if (answers.every(Boolean)) return;
-  const whom = answers.length === 1 ? 'this person' : 'all of these people';
+  const refs = [others].flat().map((other) => connectionRef(db, uid, other));
+  if (refs.length === 0 || (await transaction.getAll(...refs)).every(isAccepted)) return;
+  const whom = refs.length === 1 ? 'this person' : 'all of these people';
   throw new Refusal('permission-denied', `You're not connected with ${whom}.`);
 }
 

@@ -5,7 +5,7 @@ import { selectStories } from '@/features/status/slice';
 import { db } from '@/test/support/admin';
 import { openPhone } from '@/test/support/client';
 import { createMember } from '@/test/support/members';
-import { seedCrowd, textStatus } from '@/test/support/status';
+import { post as postAs, seedCrowd, textStatus } from '@/test/support/status';
 
 async function openWithConnections(size) {
   const member = await createMember();
@@ -27,4 +27,16 @@ test('500 connections take no more listeners than one, and a post reaches them a
     ...many.crowd.map((uid) => db.doc(`profiles/${uid}/friends/${many.uid}`)),
   );
   expect(mirrors.filter((mirror) => mirror.get('statuses')[0]?.id === id)).toHaveLength(500);
+});
+
+test('a post passes over a mirror that has just gone, and does not bring it back', async () => {
+  const member = await createMember();
+  const [gone, kept] = (await seedCrowd(member, 2)).map((uid) =>
+    db.doc(`profiles/${uid}/friends/${member.uid}`),
+  );
+  await gone.delete();
+
+  const id = await postAs(member, textStatus());
+  expect((await kept.get()).get('statuses')).toMatchObject([{ id }]);
+  expect((await gone.get()).exists).toBe(false);
 });
