@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { difference, sortBy } from 'es-toolkit';
 import { selectLiveGames, selectWaitingCount } from '@/features/ludo/slice';
@@ -6,7 +7,12 @@ import { useSession } from '../useSession';
 
 export function useLobby() {
   const { ludo, uid } = useSession();
-  const liveGames = useLiveState(selectLiveGames);
+  const isFocused = useIsFocused();
+  // Out of sight it stands still, or it would be drawn again ahead of every move on the board.
+  const liveGames = useLiveState(
+    selectLiveGames,
+    (shown, latest) => !isFocused || shown === latest,
+  );
 
   // A game that leaves the live ones may have become a result.
   const results = useQuery({
