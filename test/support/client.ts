@@ -3,7 +3,7 @@ import { setMaxListeners } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { noop, once } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -35,7 +35,7 @@ export const randomId = () => randomBytes(16).toString('hex');
 
 /** The emulators' addresses for a client in Node, which reaches Firestore through the relay. */
 export const relayedSettings = once(async () => {
-  const relay = await openRelay(() => ({ onRequest: noop, onAnswer: noop }));
+  const relay = await openRelay();
   const ports = { ...PORTS, firestore: relay.port };
   return { ...emulatorSettings(LOOPBACK), emulators: { host: LOOPBACK, ports } };
 });
