@@ -1,16 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ErrorState, Screen, UiProvider } from '@/components/ui';
-import { describeError } from '@/domain/refusal';
+import { UiProvider } from '@/components/ui';
 import type { SessionState } from '@/features/session/sessionHost';
 import { useClient } from '@/hooks/useClient';
 import { SessionContext } from '@/hooks/useSession';
 import { createQueryClient } from '@/lib/queryClient';
+import { SessionFailure } from './SessionFailure';
 import { SignedInNavigator } from './signed-in/SignedInNavigator';
 import { SignedOutNavigator } from './signed-out/SignedOutNavigator';
 
 export function Screens({ state }: { state: SessionState }) {
-  const { sessions, reportError } = useClient();
+  const { reportError } = useClient();
   const [queryClient] = useState(() => createQueryClient(reportError));
 
   return (
@@ -20,12 +20,7 @@ export function Screens({ state }: { state: SessionState }) {
           {state.kind === 'signedOut' && <SignedOutNavigator />}
           {state.kind === 'signedIn' && <SignedInNavigator />}
           {state.kind === 'failed' && (
-            <Screen>
-              <ErrorState
-                message={describeError(state.error)}
-                onRetry={() => void sessions.open(state.identity)}
-              />
-            </Screen>
+            <SessionFailure identity={state.identity} error={state.error} />
           )}
         </UiProvider>
       </SessionContext>

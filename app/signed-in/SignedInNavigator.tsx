@@ -3,8 +3,8 @@ import { Fragment } from 'react';
 import { CallFrame } from '@/components/call/CallFrame';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 import { areas } from './areas';
-import { closingProfileSheet } from './closingProfileSheet';
 import { linking } from './linking';
+import { openingLinks } from './openingLinks';
 import { Notifications } from './push/Notifications';
 import { Stack } from './routing';
 import { TabNavigator } from './TabNavigator';
@@ -17,10 +17,7 @@ export function SignedInNavigator() {
       documentTitle={{ enabled: false }}
     >
       <CallFrame>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          UNSTABLE_router={closingProfileSheet}
-        >
+        <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={openingLinks}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {areas.map(({ screens }, index) => (
             <Fragment key={index}>{screens}</Fragment>

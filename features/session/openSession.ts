@@ -8,10 +8,16 @@ export interface Ending {
   erase: boolean;
 }
 
+const databaseNameOf = ({ uid }: Identity) => `morrow-${uid}.db`;
+
 export async function openSession(runtime: Runtime, identity: Identity) {
   const { backend, sqlFiles, store } = runtime;
-  const fileName = `morrow-${identity.uid}.db`;
-  const database = await openDatabase(await sqlFiles.open(fileName));
+  const fileName = databaseNameOf(identity);
+  const connection = await sqlFiles.open(fileName);
+  const database = await openDatabase(connection).catch(async (error: unknown) => {
+    await connection.closeAsync();
+    throw error;
+  });
   const { firestore, close: closeFirestore } = backend.openFirestore();
   const lifetime = new AbortController();
   const erasers = [() => sqlFiles.delete(fileName)];
@@ -43,6 +49,13 @@ export async function openSession(runtime: Runtime, identity: Identity) {
     await close({ erase: false });
     throw error;
   }
+}
+
+/** Erases what a session that will not open has stored. A new, empty one knows where all that is. */
+export async function eraseDamaged(runtime: Runtime, identity: Identity): Promise<void> {
+  await runtime.sqlFiles.delete(databaseNameOf(identity));
+  const session = await openSession(runtime, identity);
+  await session.close({ erase: true });
 }
 
 export type Session = Awaited<ReturnType<typeof openSession>>;

@@ -1,7 +1,7 @@
 import { createObservable, type Observable } from '@/utils/observable';
 import { oneAtATime } from '@/utils/oneAtATime';
 import type { Identity, Runtime } from './core';
-import { openSession, type Ending, type Session } from './openSession';
+import { eraseDamaged, openSession, type Ending, type Session } from './openSession';
 
 export type SessionState =
   | { kind: 'starting' }
@@ -24,6 +24,7 @@ export function createSessionHost(runtime: Runtime): SessionHost {
     const previous = get();
     set(next);
     if (previous.kind === 'signedIn') await previous.session.close(ending);
+    if (previous.kind === 'failed' && ending.erase) await eraseDamaged(runtime, previous.identity);
   }
 
   return {

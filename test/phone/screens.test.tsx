@@ -98,6 +98,17 @@ describe('signed in', () => {
     ).toEqual(['Tabs', 'Conversation']);
   });
 
+  test('a link to another chat leaves the open one as it is, underneath', async () => {
+    goTo('Conversation', { conversationId: 'ana_cleo' });
+    openLink('morrow://chat/ana_ben');
+    await expectShown('At nine');
+    const { routes } = navigation().getState();
+    expect(routes.slice(1).map(({ params }) => params.conversationId)).toEqual([
+      'ana_cleo',
+      'ana_ben',
+    ]);
+  });
+
   test('going back asks before typed text is lost', async () => {
     goTo('StatusComposer');
     await fill('Status text', 'Off to the lake');

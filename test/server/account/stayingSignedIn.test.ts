@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { mapValues } from 'es-toolkit';
 import { signOut } from 'firebase/auth';
@@ -65,6 +66,24 @@ test('a cold start with an expired token opens the session while Firebase still 
   const online = await offline.restart();
   await online.backend.call(accountApi.checkIn, {});
   expect(online.state()).toBe('signedIn');
+});
+
+test('a member whose database is damaged can sign out, which erases it', async () => {
+  const member = await createMember();
+  const app = await signedInApp(member);
+  const file = `${app.disk.folder}/morrow-${member.uid}.db`;
+  await app.kill();
+  await writeFile(file, 'not a database '.repeat(100));
+
+  const crashes = { report: vi.fn(), identify() {} };
+  const damaged = await app.restart({ crashes });
+  expect(crashes.report).toHaveBeenCalledOnce();
+  expect(damaged.state()).toBe('failed');
+  await damaged.account.signOut();
+
+  expect(damaged.state()).toBe('signedOut');
+  expect(damaged.holdsDataOf(member)).toBe(false);
+  await expect.poll(() => deviceIdsOf(member)).toEqual([]);
 });
 
 test('a device that is signed out from another erases itself: at once, or at its next start', async () => {
