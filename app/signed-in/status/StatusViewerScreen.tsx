@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { Stage } from '@/components/media/Stage';
 import { OwnerBar } from '@/components/status/viewer/OwnerBar';
@@ -25,6 +25,8 @@ export function StatusViewerScreen({ navigation, route }: ScreenProps<'StatusVie
   const reply = useStatusReply(place?.ownerId);
   const hasScreenReader = useHasScreenReader();
   const progress = useSharedValue(0);
+  // The unseen slide waits until the one that was asked for is drawn.
+  const isNextDue = useDeferredValue(next?.id) === next?.id;
 
   useEffect(() => {
     if (!place && isInView) navigation.goBack();
@@ -35,7 +37,7 @@ export function StatusViewerScreen({ navigation, route }: ScreenProps<'StatusVie
     <Stage edges={[]} className="overflow-hidden">
       <PullToClose onHold={setIsHeld} onClose={close}>
         <TapSurface onBack={goBack} onNext={goOn} onHold={setIsHeld}>
-          {compact([place, next]).map((each) => (
+          {compact([place, isNextDue && next]).map((each) => (
             <Slide
               key={`${each.id} ${rewinds}`}
               place={each}

@@ -42,7 +42,8 @@ export function Slide({
   }, [isCurrent, progress]);
 
   useEffect(() => {
-    if (isShown) status.markViewed({ id, ownerId });
+    // A tick later, so that the write does not hold back the frame.
+    if (isShown) setTimeout(() => status.markViewed({ id, ownerId }));
   }, [isShown, status, id, ownerId]);
 
   useStillTimer(isPlaying && content?.kind !== 'video', progress, () => onEnd?.());
