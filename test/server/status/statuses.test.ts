@@ -96,8 +96,8 @@ describe('posting', () => {
   test("nobody posts over, deletes, or names the file of another's status", async () => {
     const id = await post(ana, textStatus());
     const photo = { kind: 'photo', width: 1, height: 1, mediaKey: ana.media.newKey() };
-    await expect(postAs(ben, id, textStatus('Mine'))).rejects.toThrow('only your own');
-    await expect(postAs(ben, newId(ben), photo)).rejects.toThrow('only your own');
+    await expect(postAs(ben, id, textStatus('Mine'))).rejects.toThrow('only what is your own');
+    await expect(postAs(ben, newId(ben), photo)).rejects.toThrow('only what is your own');
     await ben.call(statusApi.delete, { id });
     expect(await stored(id)).toMatchObject({ text: 'Hello' });
   });
