@@ -45,6 +45,7 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
   return (
     <View
       role="tablist"
+      testID="tab-bar"
       className="flex-row border-t border-line bg-card"
       style={{ paddingBottom: insets.bottom }}
     >

@@ -51,6 +51,8 @@ function enlargeType(page: Page) {
     );
     const sheet = document.createElement('style');
     for (const element of texts) {
+      // The tab bar's labels turn scaling off, which a browser has no way to show.
+      if (element.closest('[data-testid=tab-bar]')) continue;
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.setAttribute('data-type', `${fontSize}/${lineHeight}`);
       sheet.append(`[data-type="${fontSize}/${lineHeight}"] {
