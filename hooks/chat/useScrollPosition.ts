@@ -10,6 +10,9 @@ import { useSteadyRows } from './useSteadyRows';
 const ON_END = 2;
 const NEAR_END = 120;
 
+/** A list that starts at a message shows a little of what came before. */
+const BELOW_A_GLIMPSE = { viewOffset: -96 };
+
 /**
  * Holds the list on its end while the reader leaves it there, and takes it where a jump asks.
  * FlashList's own following starts a frame late and lets go in a burst of messages.
@@ -22,10 +25,19 @@ export function useScrollPosition(loaded: TimelineRow[], hasNewer: boolean, star
   const startIndex = indexOfMessage(rows, startId);
   const isHeld = useRef(startIndex === undefined);
   const lastOffset = useRef(0);
+  const isFilled = useRef(false);
+  const startPosition = startIndex === undefined ? undefined : BELOW_A_GLIMPSE;
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   function keepHold() {
     if (isHeld.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  // Left to itself, the list draws nothing above its starting row in the first frame.
+  function fillScreen() {
+    if (isFilled.current) return;
+    isFilled.current = true;
+    void list.current?.scrollToIndex({ index: startIndex ?? rows.length - 1, ...startPosition });
   }
 
   function noteDistance(distance: number) {
@@ -44,6 +56,7 @@ export function useScrollPosition(loaded: TimelineRow[], hasNewer: boolean, star
   // A list that opens at a message may never scroll, so its place is also worked out from its layout.
   function onCommitLayoutEffect() {
     afterLayout();
+    fillScreen();
     if (isHeld.current || !list.current) return keepHold();
     const hidden =
       list.current.getChildContainerDimensions().height - list.current.getWindowSize().height;
@@ -72,8 +85,14 @@ export function useScrollPosition(loaded: TimelineRow[], hasNewer: boolean, star
 
   return {
     rows,
-    startIndex,
     isAtEnd,
-    listProps: { ref: list, onScroll, onCommitLayoutEffect, onContentSizeChange: keepHold },
+    listProps: {
+      ref: list,
+      initialScrollIndex: startIndex,
+      initialScrollIndexParams: startPosition,
+      onScroll,
+      onCommitLayoutEffect,
+      onContentSizeChange: keepHold,
+    },
   };
 }

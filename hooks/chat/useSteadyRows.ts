@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { indexOfMessage, type TimelineRow } from './rows';
 
 /** Less than the height of any row. */
@@ -17,16 +17,28 @@ export function useSteadyRows(
   const oldestId = loaded[0]?.messages[0].id;
   const [firstId, setFirstId] = useState(oldestId);
   const [dueId, setDueId] = useState(oldestId);
+  const frame = useRef(0);
 
-  function checkAlignment() {
-    if (dueId === oldestId || !list.current) return;
-    const top = list.current.getLayout(list.current.getFirstVisibleIndex())?.y ?? 0;
-    if (list.current.getAbsoluteLastScrollOffset() - top < SLIVER) setDueId(oldestId);
+  /** The row that starts at the top of the screen, if one does. */
+  function alignedIndex() {
+    if (!list.current) return undefined;
+    const index = list.current.getFirstVisibleIndex();
+    const top = list.current.getLayout(index)?.y ?? 0;
+    return list.current.getAbsoluteLastScrollOffset() - top < SLIVER ? index : undefined;
   }
 
+  function checkAlignment() {
+    if (dueId !== oldestId && alignedIndex() !== undefined) setDueId(oldestId);
+  }
+
+  // A layout may itself move the list, which reports where it stands only in the next frame.
   function afterLayout() {
-    if (dueId === firstId) checkAlignment();
-    else requestAnimationFrame(() => setFirstId(dueId));
+    cancelAnimationFrame(frame.current);
+    if (dueId === firstId) return checkAlignment();
+    const heldIndex = list.current?.getFirstVisibleIndex();
+    frame.current = requestAnimationFrame(() =>
+      alignedIndex() === heldIndex ? setFirstId(dueId) : setDueId(firstId),
+    );
   }
 
   return {

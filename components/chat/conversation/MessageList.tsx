@@ -1,4 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useState } from 'react';
 import { toRows, type TimelineRow } from '@/hooks/chat/rows';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { useScrollPosition } from '@/hooks/chat/useScrollPosition';
@@ -8,9 +9,6 @@ import { MessageRow } from '../messages/MessageRow';
 import { LatestButton } from './LatestButton';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
-
-/** Leaves a glimpse of what came before. */
-const AT_MESSAGE = { viewOffset: -96 };
 
 /** With room above the first row, the list would hold on to an unmeasured one when older rows come. */
 const FLOATING = { position: 'absolute', alignSelf: 'center', zIndex: 1 } as const;
@@ -22,13 +20,10 @@ const drawRow = ({ item }: ListRenderItemInfo<TimelineRow>) => <MessageRow row={
 
 export function MessageList({ startId }: { startId?: string }) {
   const { timeline } = useConversation();
+  const [isDrawn, setIsDrawn] = useState(false);
   const state = useObservable(timeline);
   const { hasOlder, hasNewer, error } = state;
-  const { rows, startIndex, isAtEnd, listProps } = useScrollPosition(
-    toRows(state, startId),
-    hasNewer,
-    startId,
-  );
+  const { rows, isAtEnd, listProps } = useScrollPosition(toRows(state, startId), hasNewer, startId);
 
   return (
     <>
@@ -41,11 +36,11 @@ export function MessageList({ startId }: { startId?: string }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={drawRow}
-        drawDistance={250}
+        // Rows beyond the screen wait for the first frame.
+        drawDistance={isDrawn ? 250 : 0}
+        onLoad={() => setIsDrawn(true)}
         ListHeaderComponent={isAtEnd && !error ? null : <HistoryEdge timeline={timeline} />}
         ListHeaderComponentStyle={FLOATING}
-        initialScrollIndex={startIndex}
-        initialScrollIndexParams={startIndex === undefined ? undefined : AT_MESSAGE}
         maintainVisibleContentPosition={FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -27,7 +27,7 @@ export function MemberMessage({ row: { messages, startsRun } }: { row: TimelineR
           isOwn ? 'items-end' : 'items-start',
           hasSender && 'pl-12',
           startsRun && 'pt-1.5',
-          isHighlighted && 'bg-glow/10',
+          isHighlighted && 'bg-glow/20',
         )}
       >
         {hasSender && startsRun && <SenderTag uid={message.senderId} />}

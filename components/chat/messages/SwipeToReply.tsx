@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import Reply from 'lucide-react-native/icons/reply';
 import { createContext, use, type ComponentProps, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -23,8 +23,9 @@ const PullStyle = createContext<ComponentProps<typeof Animated.View>['style']>(u
 /** Notes what a finger has come down on, and leaves the touch to whatever wants it. */
 function useTouchNote(message: Message | null) {
   const { touched } = useConversation();
-  return () => {
-    touched.set(message);
+  return ({ nativeEvent }: GestureResponderEvent) => {
+    // A second finger must not take a swipe from its row half way.
+    if (nativeEvent.touches.length === 1) touched.set(message);
     return false;
   };
 }

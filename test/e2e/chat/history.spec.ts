@@ -115,10 +115,24 @@ test('the list holds its place, and a reply or a search hit leads far back @ever
     await page.getByRole('searchbox').fill('CAFE');
     await press(page, /Mill Lane/);
     await expect(bubble(page, /^The Café/)).toBeInViewport({ ratio: 0.95 });
+    await post(ben, id, 'Where are you?');
+    await expect(page.getByRole('button', { name: '1 new message' })).toBeVisible();
     await press(page, 'Chat options');
     await choose(page, 'Search');
     await page.getByRole('searchbox').fill('note 60');
     await choose(page, /Note 60/);
     await expect(bubble(page, note(60))).toBeInViewport({ ratio: 0.95 });
+  });
+
+  await test.step('with a few unread it opens at its end, and follows what comes', async () => {
+    await press(page, 'Back');
+    await press(page, 'Clear');
+    for (const text of ['One more', 'And another', 'And a third']) await post(ben, id, text);
+    await expect(chatRow(page, 'Ben')).toHaveAccessibleName(/3 unread$/);
+    await openChat(page, 'Ben');
+    await expect(bubble(page, 'Where are you?')).toBeInViewport();
+    await post(ben, id, 'The last');
+    await expect(bubble(page, 'The last')).toBeInViewport({ ratio: 0.95 });
+    await expect(page.getByRole('heading', { name: '3 unread messages' })).toBeInViewport();
   });
 });

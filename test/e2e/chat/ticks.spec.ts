@@ -122,9 +122,12 @@ test("a group's ticks wait for its last member, and its admin runs it", async ({
   await press(anas, 'Add members');
   await anas.getByRole('checkbox', { name: 'Dev' }).click();
   await press(anas, 'Add to group');
+  await press(cleos, 'Back');
   await press(anas, /^Cleo @/);
   await choose(anas, 'Remove from group');
   await choose(anas, 'Remove');
+  await expect(chatRow(cleos, 'Crag club')).toContainText('Ana removed you');
+  await openChat(cleos, 'Crag club');
   await expect(
     cleos.getByText("You're no longer in this group, so you can't send messages."),
   ).toBeVisible();
