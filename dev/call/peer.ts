@@ -9,7 +9,7 @@ type PeerSignal = { description: RTCSessionDescriptionInit } | { candidate: RTCI
 
 /** A link that is down for this long is not coming back by the same route. */
 const RESTART_AFTER = 4 * SECOND;
-/** A description and its candidates come within milliseconds, and each signal costs a write. */
+/** Candidates come within milliseconds, and each signal costs a write. */
 const GATHER_TIME = 10;
 
 /**
@@ -36,9 +36,10 @@ export function openPeer(
   const step = (work: () => Promise<unknown>) =>
     inTurn(async () => isClosed || work()).catch((error) => isClosed || onError(error));
 
-  // It is posted first, so that no candidate gets ahead of it.
+  // It goes at once and ahead of its candidates, since the other end can do nothing without it.
   function describe(description: RTCSessionDescriptionInit) {
     post({ description });
+    sendSoon.flush();
     return peer.setLocalDescription(description);
   }
 
