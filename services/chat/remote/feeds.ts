@@ -91,7 +91,11 @@ export function followFeed(
         // Freeing a page takes the SDK a while, and what has just arrived goes first.
         setTimeout(page.close, SECOND);
       }
-      if (docs.length >= fullAt && !isFull) {
+      if (cursor.isBehind && size < CATCH_UP_PAGE_SIZE) {
+        // Left open, this page would have the SDK sort the whole catch-up into it and out again.
+        close();
+        listenTo(rest, CATCH_UP_PAGE_SIZE);
+      } else if (docs.length >= fullAt && !isFull) {
         isFull = true;
         fullPages.push({ endsAt: cursor.updatedAt, close });
         // Pages grow while they fill faster than they close, so a flood needs few listeners.
