@@ -1,5 +1,5 @@
 import type { MediaFile } from '../media/types';
-import type { Annotation, Composed } from './content';
+import { hasMedia, type Annotation, type Composed } from './content';
 import type { ChatSettings } from './conversation';
 import type { BareMessage, MessageKey } from './message';
 
@@ -42,4 +42,11 @@ export function hasLeft(outgoing: Outgoing): boolean {
   return (
     outgoing.type === 'message' && (outgoing.stage === 'writing' || outgoing.stage === 'written')
   );
+}
+
+/** Whether refusing it costs the member nothing. The outbox may hold a recording's only copy. */
+export function canHandBack(outgoing: Outgoing): boolean {
+  const holdsOriginal =
+    outgoing.type === 'message' && hasMedia(outgoing.content) && !outgoing.copyOf;
+  return !holdsOriginal && !hasLeft(outgoing);
 }

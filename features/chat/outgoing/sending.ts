@@ -1,11 +1,5 @@
 import { uniq } from 'es-toolkit';
-import {
-  hasMedia,
-  type Annotation,
-  type Answering,
-  type Composed,
-  type MediaContent,
-} from '@/domain/chat/content';
+import { hasMedia, type Annotation, type Answering, type Composed } from '@/domain/chat/content';
 import { messageIdFor } from '@/domain/chat/ids';
 import type { BareMessage, MessageKey } from '@/domain/chat/message';
 import type { OutgoingMessage } from '@/domain/chat/outgoing';
@@ -73,15 +67,6 @@ export function createSending({ core, media, chats, outbox, drafts }: Parts): Se
     return { ...copy, copyOf: { kind: file.kind, mediaKey: file.mediaKey } };
   }
 
-  async function sendFile(conversationId: string, content: MediaContent) {
-    try {
-      await outbox.add(compose(conversationId, content));
-    } catch (error) {
-      await media.forget(content);
-      throw error;
-    }
-  }
-
   function annotate({ conversationId }: MessageKey, annotation: Annotation, change?: Change) {
     return outbox.add({ type: 'annotation', conversationId, id: randomId(), annotation }, change);
   }
@@ -103,7 +88,7 @@ export function createSending({ core, media, chats, outbox, drafts }: Parts): Se
         ...album,
         ...(index === 0 ? lead : { text: '' }),
       }));
-      await Promise.all(contents.map((content) => sendFile(conversationId, content)));
+      await Promise.all(contents.map((content) => outbox.add(compose(conversationId, content))));
     },
 
     async sendPoll(conversationId, poll) {

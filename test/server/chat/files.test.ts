@@ -1,6 +1,6 @@
 import { afterEach, expect, test } from 'vitest';
 import { makeGroup, newPair, watch } from '@/test/support/chat';
-import { breakableUploads } from '@/test/support/chatFaults';
+import { breakableUploads, fillableDisk } from '@/test/support/chatFaults';
 import { openPhone, stopClients } from '@/test/support/client';
 import { localPhoto, localVideo, localVoice } from '@/test/support/mediaFiles';
 import { isStored } from '@/test/support/mediaStore';
@@ -53,4 +53,20 @@ test('deleting for everyone erases the file everywhere, and a forwarded copy out
   await expect.poll(() => isStored(original.mediaKey)).toBe(false);
   await expect(ben.media.locate(original)).rejects.toThrow();
   expect(await isStored(group.last().content.mediaKey)).toBe(true);
+});
+
+test('a recording that meets a full disk stays queued, and goes out once there is room', async () => {
+  const [a, , id] = await newPair();
+  const disk = fillableDisk();
+  const ana = await openPhone(a, { disk });
+  const anas = watch(ana, id);
+  await expect.poll(() => anas.get().isLoading).toBe(false);
+
+  disk.setFull(true);
+  const sending = ana.chat.sendMedia(id, [await localVoice()]);
+  await expect.poll(anas.states).toEqual(['queued']);
+  await expect.poll(() => isStored(anas.last().content.mediaKey)).toBe(true);
+  disk.setFull(false);
+  await sending;
+  await expect.poll(anas.states).toEqual(['sent']);
 });
