@@ -18,7 +18,7 @@ import { createStore } from '@/features/store';
 import { isFault } from '@/domain/refusal';
 import { connectBackend } from '@/services/backend';
 import { auth, db } from './admin';
-import { openRelay } from './chatLab/relay';
+import { openRelay } from './relay';
 import { memoryTray } from './pushTray';
 import { nodeSqlFiles } from './sqlFiles';
 

@@ -1,7 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { openApp, signIn, type Credentials, type PhoneOptions } from './browser';
 import { resetClock } from './clock';
-import { dropClosedBrowsers } from './dropClosedBrowsers';
+import { dropClosedBrowsers, keepStreamsMoving } from './browserStreams';
 
 export { expect };
 export { expectAccessible } from './accessibility';
@@ -19,6 +19,7 @@ export const test = base.extend<Phones>({
     const contexts: BrowserContext[] = [];
     const uncaught: string[] = [];
     const logged = new Set<string>();
+    const stopTouching = keepStreamsMoving();
 
     await provide((options) =>
       openApp(browser, {
@@ -36,6 +37,7 @@ export const test = base.extend<Phones>({
       }),
     );
 
+    stopTouching();
     await Promise.all(contexts.map((context) => context.close()));
     await Promise.all([resetClock(), dropClosedBrowsers()]);
     if (testInfo.status !== testInfo.expectedStatus) logged.forEach((line) => console.error(line));

@@ -35,14 +35,12 @@ test('an admin makes and changes a group, each step once however often it is sen
   await expect
     .poll(anas.events)
     .toEqual(['created', 'renamed', 'photoChanged', 'added', 'promoted', 'removed']);
-  await expect
-    .poll(anas.chat)
-    .toMatchObject({
-      name: 'Boulderers',
-      memberIds: [a.uid, c.uid],
-      adminIds: [a.uid, c.uid],
-      unreadCount: 0,
-    });
+  await expect.poll(anas.chat).toMatchObject({
+    name: 'Boulderers',
+    memberIds: [a.uid, c.uid],
+    adminIds: [a.uid, c.uid],
+    unreadCount: 0,
+  });
   expect(await isStored(mediaKey)).toBe(false);
 });
 

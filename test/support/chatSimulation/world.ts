@@ -1,6 +1,6 @@
 import { fillableDisk, breakableUploads } from '../chatFaults';
 import { until } from '../chatLab/until';
-import { openRelay } from '../chatLab/relay';
+import { openRelay } from '../relay';
 import { watchTicks } from './ticks';
 
 async function openDevice(world, member, name) {

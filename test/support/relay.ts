@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { memoize, noop } from 'es-toolkit';
 import { LOOPBACK, PORTS } from '@/dev/addresses';
-import { splitGrpc, splitHttp2 } from './framing';
+import { splitGrpc, splitHttp2 } from './grpcFraming';
 
 /**
  * A line from an SDK in Node to the Firestore emulator, which can lose what travels one way.
