@@ -59,13 +59,15 @@ async function deleteForEveryone(world, device) {
   attempt.isDeleted = true;
 }
 
+export const FIRST_REACTION = '👍';
+
 /** Reacts twice over, so that the order of the two is tested. */
 async function react(world, device) {
   const { attempt, message } = (await pickMessage(world, device)) ?? {};
   if (!message || attempt.reactorId) return;
   const { chat } = device.phone;
   attempt.reactorId = device.uid;
-  await chat.react(message, '👍');
+  await chat.react(message, FIRST_REACTION);
   await chat.react(message, '🎉');
   attempt.emoji = '🎉';
 }
