@@ -86,12 +86,14 @@ export function followFeed(
 
     function take({ docs }: QuerySnapshot<never>) {
       const last = docs.at(-1);
-      const cursor = cursorAt(feed, last, isFirst && docs.length === size);
+      // A page that fills at a stroke, as on reconnecting, probably has more behind it.
+      const cursor = cursorAt(feed, last, !isFull && docs.length === size && changed.size > 1);
+      const startsFull = isFirst && docs.length === size;
       for (const page of remove(fullPages, ({ endsAt }) => endsAt + OVERLAP < cursor.updatedAt)) {
         // Freeing a page takes the SDK a while, and what has just arrived goes first.
         setTimeout(page.close, SECOND);
       }
-      if (cursor.isBehind && size < CATCH_UP_PAGE_SIZE) {
+      if (startsFull && size < CATCH_UP_PAGE_SIZE) {
         // Left open, this page would have the SDK sort the whole catch-up into it and out again.
         close();
         listenTo(rest, CATCH_UP_PAGE_SIZE);
@@ -99,7 +101,7 @@ export function followFeed(
         isFull = true;
         fullPages.push({ endsAt: cursor.updatedAt, close });
         // Pages grow while they fill faster than they close, so a flood needs few listeners.
-        const nextSize = cursor.isBehind ? CATCH_UP_PAGE_SIZE : LIVE_PAGE_SIZE * fullPages.length;
+        const nextSize = startsFull ? CATCH_UP_PAGE_SIZE : LIVE_PAGE_SIZE * fullPages.length;
         listenTo(query(recent, startAfter(last)), nextSize);
       }
       deliver([...Array.from(changed.values(), (each) => READERS[feed](each, remote.uid)), cursor]);
