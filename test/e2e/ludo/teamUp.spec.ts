@@ -17,7 +17,7 @@ import {
   rollAndMove,
   wins,
 } from '@/test/support/ludoPages';
-import { tapNotice } from '@/test/support/push';
+import { hasRegistered, tapNotice } from '@/test/support/push';
 
 const partnerOf = (play, uid) =>
   play.playerIds.find((other) => other !== uid && areOneSide(play, uid, other));
@@ -41,6 +41,7 @@ test('acceptance 10: four connections play Team Up, teammates share a square, an
   ]);
   const [ana, ben, cleo, dev] = pages;
   const pageOf = (uid) => pages[members.findIndex((member) => member.uid === uid)];
+  await hasRegistered(members[2]);
   let link;
 
   await test.step('Ana invites three connections and picks her partner', async () => {
