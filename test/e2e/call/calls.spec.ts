@@ -26,7 +26,7 @@ import {
 } from '@/test/support/fixture';
 import { connect } from '@/test/support/people';
 import { button } from '@/test/support/peoplePages';
-import { shownNotices } from '@/test/support/push';
+import { hasRegistered, shownNotices } from '@/test/support/push';
 
 const options = { prepare: withTwoCameras };
 
@@ -37,6 +37,7 @@ test('acceptance 6: B sees the camera switch and hears the mute; an unanswered c
 }) => {
   const [ana, ben] = await createCircle('Ana Silva', 'Ben Okafor');
   const [a, b] = await Promise.all([open(ana, options), open(ben, options)]);
+  await hasRegistered(ben);
   await openChat(a, 'Ben Okafor');
 
   await test.step('it rings, with a preview and no connection', async () => {
