@@ -2,6 +2,7 @@ import { difference, without } from 'es-toolkit';
 import { isNews, type Content } from '@/domain/chat/content';
 import { previewOf } from '@/domain/chat/preview';
 import { linkTo } from '@/domain/links';
+import { findAmong } from '../core/filters';
 import type { Context } from '../core/server';
 import { blocks } from '../people/documents';
 import { displayNameOf } from '../people/relations';
@@ -20,16 +21,17 @@ function audienceOf(message: SentMessage): string[] {
   return isNews(message) && message.kind !== 'call' ? without(message.to, message.senderId) : [];
 }
 
-/** Two queries, whatever the size of the group. */
-async function whoWantsQuiet({ db, now }: Context, { conversationId, senderId }: SentMessage) {
+/** Only the audience's blocks are read: any number of others may have blocked the sender. */
+async function whoWantsQuiet(
+  { db, now }: Context,
+  { conversationId, senderId }: SentMessage,
+  audience: string[],
+) {
   const [muted, blocking] = await Promise.all([
     settingsOf(db, conversationId).where('mutedUntil', '>', new Date(now)).get(),
-    blocks(db).where('blockedId', '==', senderId).get(),
+    findAmong(blocks(db).where('blockedId', '==', senderId), 'blockerId', audience),
   ]);
-  return [
-    ...muted.docs.map(({ id }) => id),
-    ...blocking.docs.map((block) => block.data().blockerId),
-  ];
+  return [...muted.docs.map(({ id }) => id), ...blocking.map((block) => block.data().blockerId)];
 }
 
 async function isDeleted({ db }: Context, { conversationId, id }: SentMessage) {
@@ -45,7 +47,7 @@ export async function announce(context: Context, message: SentMessage, groupName
   if (!context.push || audience.length === 0) return;
 
   const [quiet, sender, isTooLate] = await Promise.all([
-    whoWantsQuiet(context, message),
+    whoWantsQuiet(context, message, audience),
     displayNameOf(context, message.senderId),
     isDeleted(context, message),
   ]);

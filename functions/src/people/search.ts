@@ -4,17 +4,18 @@ import { toPerson, type Person } from '@/domain/people/person';
 import { asUsername, MAX_MATCHES, searchKeysFor } from '@/domain/people/search';
 import { foldForSearch } from '@/domain/text';
 import type { ActorContext } from '../core/caller';
+import { findAmong, fitsInFilter } from '../core/filters';
 import { blocks, profiles, type SearchableProfile } from './documents';
 
 /** Those of `uids` who are on either side of a block with the searcher. */
 async function hiddenAmong({ db, uid }: ActorContext, uids: string[]): Promise<string[]> {
-  if (uids.length === 0) return [];
   const sides = await Promise.all([
-    blocks(db).where('blockerId', '==', uid).where('blockedId', 'in', uids).get(),
-    blocks(db).where('blockedId', '==', uid).where('blockerId', 'in', uids).get(),
+    findAmong(blocks(db).where('blockerId', '==', uid), 'blockedId', uids),
+    findAmong(blocks(db).where('blockedId', '==', uid), 'blockerId', uids),
   ]);
   return sides
-    .flatMap(({ docs }) => docs.map((each) => each.data()))
+    .flat()
+    .map((each) => each.data())
     .flatMap(({ blockerId, blockedId }) => [blockerId, blockedId]);
 }
 
@@ -24,13 +25,14 @@ export async function searchPeople(context: ActorContext, text: string): Promise
   if (keys.length === 0) return [];
 
   const username = asUsername(text);
+  const holder = profiles(db).where('username', '==', username).limit(1);
   const withEveryKey = keys.reduce<Query<SearchableProfile>>(
     (query, key) => query.where(new FieldPath('searchKeys', key), '==', true),
     profiles(db),
   );
   // However many share the start of a name, a whole username finds its holder.
   const answers = await Promise.all([
-    profiles(db).where('username', '==', username).limit(1).get(),
+    ...(fitsInFilter(username) ? [holder.get()] : []),
     withEveryKey.limit(MAX_MATCHES).get(),
   ]);
   const found = uniqBy(
