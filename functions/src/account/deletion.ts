@@ -3,7 +3,7 @@ import { MINUTE } from '@/domain/time';
 import { eraseSentContent } from '../chat/erasure';
 import type { MemberContext } from '../core/caller';
 import { typedCollection } from '../core/collection';
-import { finishAll } from '../core/finishAll';
+import { finishAll, finishInTurn } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { deleteAuthUser } from './authUsers';
@@ -54,13 +54,17 @@ export async function erase(context: Context, uid: string): Promise<void> {
   if (!erasure) return;
 
   // Side by side, so that a slow or failing part leaves no connection, group or call standing.
-  await finishAll([
-    deleteAuthUser(auth, uid),
-    erasure.photoKey && media?.delete(erasure.photoKey),
-    ...Object.values(areas).map((area) => area.eraseMember?.(context, uid)),
+  const leaveEverything = () =>
+    finishAll([
+      deleteAuthUser(auth, uid),
+      erasure.photoKey && media?.delete(erasure.photoKey),
+      ...Object.values(areas).map((area) => area.eraseMember?.(context, uid)),
+    ]);
+  // Messages come last, since a long history can take more than one pass.
+  await finishInTurn([
+    leaveEverything,
+    async () => erasure.eraseMessages && eraseSentContent(context, uid),
   ]);
-  // Last, since a long history can take more than one pass.
-  if (erasure.eraseMessages) await eraseSentContent(context, uid);
   await db.recursiveDelete(profileRef(db, uid));
 }
 
@@ -68,9 +72,14 @@ export async function erase(context: Context, uid: string): Promise<void> {
 export function finishErasures(context: Context): Promise<void> {
   const { db, now } = context;
   const due = erasures(db).where('sweepAt', '<=', Timestamp.fromMillis(now));
-  return forEachDocument(due, async ({ id, ref }) => {
-    await ref.update({ sweepAt: Timestamp.fromMillis(now + SWEEP_DELAY) });
-    await erase(context, id);
-    await ref.delete();
-  });
+  return forEachDocument(
+    due,
+    async ({ id, ref }) => {
+      await ref.update({ sweepAt: Timestamp.fromMillis(now + SWEEP_DELAY) });
+      await erase(context, id);
+      await ref.delete();
+    },
+    // Each holds a page of every area in memory, and Authentication takes ten deletions a second.
+    { pageSize: 1 },
+  );
 }

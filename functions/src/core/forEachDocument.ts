@@ -1,21 +1,32 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { failuresOf, throwTogether } from './finishAll';
 
 const PAGE_SIZE = 100;
 
 /**
- * Visits all that a query finds, a page at a time. One failure stops no other visit; the failures
- * are thrown together at the end, so the caller knows that the work is unfinished.
+ * Works through all that a query finds, a page at a time. One failure stops no other work; the
+ * failures are thrown together at the end, so the caller knows that the work is unfinished.
  */
-export async function forEachDocument<Data>(
+export async function forEachPage<Data>(
   query: Query<Data>,
-  visit: (document: QueryDocumentSnapshot<Data>) => Promise<unknown>,
+  pageSize: number,
+  startWork: (page: QueryDocumentSnapshot<Data>[]) => Promise<unknown>[],
 ): Promise<void> {
   const failures: unknown[] = [];
-  let page: Query<Data> | undefined = query;
-  while (page) {
-    const found: QueryDocumentSnapshot<Data>[] = (await page.limit(PAGE_SIZE).get()).docs;
-    await Promise.all(found.map((each) => visit(each).catch((error) => failures.push(error))));
-    page = found.length === PAGE_SIZE ? query.startAfter(found.at(-1)) : undefined;
+  let rest: Query<Data> | undefined = query;
+  while (rest) {
+    const page: QueryDocumentSnapshot<Data>[] = (await rest.limit(pageSize).get()).docs;
+    failures.push(...(await failuresOf(startWork(page))));
+    rest = page.length === pageSize ? query.startAfter(page.at(-1)) : undefined;
   }
-  if (failures.length > 0) throw new AggregateError(failures, 'Some documents were not handled.');
+  throwTogether(failures);
+}
+
+/** A page's documents are visited side by side, so heavy visits call for a smaller page. */
+export function forEachDocument<Data>(
+  query: Query<Data>,
+  visit: (document: QueryDocumentSnapshot<Data>) => Promise<unknown>,
+  { pageSize = PAGE_SIZE } = {},
+): Promise<void> {
+  return forEachPage(query, pageSize, (page) => page.map((document) => visit(document)));
 }

@@ -1,6 +1,7 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { MINUTE } from '@/domain/time';
 import type { BlockChange } from '../core/area';
+import { finishInTurn } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { blockRef } from '../people/documents';
@@ -65,18 +66,15 @@ export async function settle(context: Context, id: string): Promise<void> {
   if (wentOut) await seals(context.db).doc(id).update({ noticeOverdueAt: null });
 }
 
-export async function releaseDue(context: Context): Promise<void> {
+export function releaseDue(context: Context): Promise<void> {
   const { db } = context;
   const now = Timestamp.fromMillis(context.now);
   const visit = ({ id }: { id: string }) => settle(context, id);
-  try {
-    await forEachDocument(
-      locks(db).where('state', '==', 'locked').where('opensAt', '<=', now),
-      visit,
-    );
-  } finally {
-    await forEachDocument(seals(db).where('noticeOverdueAt', '<=', now), visit);
-  }
+  const due = locks(db).where('state', '==', 'locked').where('opensAt', '<=', now);
+  return finishInTurn([
+    () => forEachDocument(due, visit),
+    () => forEachDocument(seals(db).where('noticeOverdueAt', '<=', now), visit),
+  ]);
 }
 
 export function followBlock(

@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { Refusal } from '@/domain/refusal';
 import type { ActorContext } from '../core/caller';
+import { finishInTurn } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { copyRef, locks, readLock, seals, type StoredLock } from './documents';
@@ -28,19 +29,24 @@ export async function deleteLock(context: ActorContext, { id }: { id: string }):
 }
 
 /** What a deleted member has already delivered stays with its recipient, as a chat message does. */
-export async function eraseLocksOf(context: Context, uid: string): Promise<void> {
+function eraseUnlessDelivered(context: Context, uid: string, id: string): Promise<void> {
   const { db } = context;
-  for (const side of ['recipientId', 'senderId']) {
-    await forEachDocument(locks(db).where(side, '==', uid), ({ id }) =>
-      db.runTransaction(async (transaction) => {
-        const found = await readLock(db, transaction, id);
-        if (!found) return;
-        const { lock, seal } = found;
-        if (lock.recipientId !== uid && lock.state !== 'locked' && !seal.isWithheld) return;
-        // The file goes first, so that a failure leaves something for the next try to find.
-        if (seal.mediaKey) await context.media?.delete(seal.mediaKey);
-        eraseDocuments(context, transaction, id, lock);
-      }),
-    );
-  }
+  return db.runTransaction(async (transaction) => {
+    const found = await readLock(db, transaction, id);
+    if (!found) return;
+    const { lock, seal } = found;
+    if (lock.recipientId !== uid && lock.state !== 'locked' && !seal.isWithheld) return;
+    // The file goes first, so that a failure leaves something for the next try to find.
+    if (seal.mediaKey) await context.media?.delete(seal.mediaKey);
+    eraseDocuments(context, transaction, id, lock);
+  });
+}
+
+export function eraseLocksOf(context: Context, uid: string): Promise<void> {
+  const all = locks(context.db);
+  const visit = ({ id }: { id: string }) => eraseUnlessDelivered(context, uid, id);
+  return finishInTurn([
+    () => forEachDocument(all.where('recipientId', '==', uid), visit),
+    () => forEachDocument(all.where('senderId', '==', uid), visit),
+  ]);
 }

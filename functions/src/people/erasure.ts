@@ -1,10 +1,11 @@
+import { finishInTurn } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { blocks, connections, friendsOf } from './documents';
 
-/** Reports stay, so that deleting an account erases no evidence against it. */
-export async function eraseRelations({ db }: Context, uid: string): Promise<void> {
-  await forEachDocument(connections(db).where('memberIds', 'array-contains', uid), (connection) => {
+function eraseConnections({ db }: Context, uid: string): Promise<void> {
+  const own = connections(db).where('memberIds', 'array-contains', uid);
+  return forEachDocument(own, (connection) => {
     const { requesterId, addresseeId } = connection.data();
     return db
       .batch()
@@ -13,7 +14,14 @@ export async function eraseRelations({ db }: Context, uid: string): Promise<void
       .delete(friendsOf(db, addresseeId).doc(requesterId))
       .commit();
   });
-  for (const side of ['blockerId', 'blockedId']) {
-    await forEachDocument(blocks(db).where(side, '==', uid), ({ ref }) => ref.delete());
-  }
+}
+
+/** Reports stay, so that deleting an account erases no evidence against it. */
+export function eraseRelations(context: Context, uid: string): Promise<void> {
+  const all = blocks(context.db);
+  return finishInTurn([
+    () => eraseConnections(context, uid),
+    () => forEachDocument(all.where('blockerId', '==', uid), ({ ref }) => ref.delete()),
+    () => forEachDocument(all.where('blockedId', '==', uid), ({ ref }) => ref.delete()),
+  ]);
 }

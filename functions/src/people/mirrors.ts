@@ -2,9 +2,12 @@ import { isEqual } from 'es-toolkit';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { cardOf } from '@/domain/people/person';
 import { updateThoseThatExist } from '../core/documents';
+import { forEachPage } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { friendsOf } from './documents';
 import { personOf } from './relations';
+
+const MIRRORS_AT_ONCE = 500;
 
 /**
  * Copies some of a member's fields to the mirror that each of their connections holds. It reads
@@ -17,9 +20,10 @@ export async function updateMirrors(
 ): Promise<void> {
   let copied: DocumentData | undefined;
   for (let fields = await readFields(); !isEqual(fields, copied); fields = await readFields()) {
-    const { docs } = await friendsOf(db, uid).select().get();
-    const mirrors = docs.map((friend) => friendsOf(db, friend.id).doc(uid));
-    await updateThoseThatExist(db, mirrors, fields);
+    await forEachPage(friendsOf(db, uid).select(), MIRRORS_AT_ONCE, (friends) => {
+      const mirrors = friends.map((friend) => friendsOf(db, friend.id).doc(uid));
+      return [updateThoseThatExist(db, mirrors, fields)];
+    });
     copied = fields;
   }
 }

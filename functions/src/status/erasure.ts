@@ -1,11 +1,15 @@
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StatusDocument } from '@/domain/status/status';
 import type { MemberContext } from '../core/caller';
+import { finishInTurn } from '../core/finishAll';
 import { forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { shareStatuses, statuses } from './statuses';
 
 type StoredStatus = DocumentSnapshot<StatusDocument<Timestamp>>;
+
+/** Each has pages of mirrors and views of its own. */
+const STATUSES_AT_ONCE = 20;
 
 /** The status itself goes last, so that the sweep finds an erasure that was cut short. */
 async function erase(context: Context, stored: StoredStatus): Promise<void> {
@@ -26,7 +30,9 @@ export async function eraseIfExpired(context: Context, id: string): Promise<void
 
 export function eraseExpired(context: Context): Promise<void> {
   const expired = statuses(context.db).where('expiresAt', '<=', Timestamp.fromMillis(context.now));
-  return forEachDocument(expired, ({ id }) => eraseIfExpired(context, id));
+  return forEachDocument(expired, ({ id }) => eraseIfExpired(context, id), {
+    pageSize: STATUSES_AT_ONCE,
+  });
 }
 
 /** Deleting is expiring early: the rules refuse the status from the first write on. */
@@ -41,10 +47,11 @@ export async function deleteStatus(context: MemberContext, { id }: { id: string 
 }
 
 /** The mirrors need no word: they go with the member's connections. */
-export async function eraseStatusesOf(context: Context, uid: string): Promise<void> {
-  const { db } = context;
-  await forEachDocument(statuses(db).where('ownerId', '==', uid), (each) => erase(context, each));
-  await forEachDocument(db.collectionGroup('views').where('viewerId', '==', uid), ({ ref }) =>
-    ref.delete(),
-  );
+export function eraseStatusesOf(context: Context, uid: string): Promise<void> {
+  const own = statuses(context.db).where('ownerId', '==', uid);
+  const views = context.db.collectionGroup('views').where('viewerId', '==', uid);
+  return finishInTurn([
+    () => forEachDocument(own, (status) => erase(context, status)),
+    () => forEachDocument(views, ({ ref }) => ref.delete()),
+  ]);
 }
