@@ -10,6 +10,7 @@ import { redeemCode, sendCode } from './codes';
 import { deviceIdOf, dropStaleDevicesOf } from './devices';
 import { provesPassword, requireAccount } from './proof';
 import { devices } from './records';
+import { signOutSurplusDevices } from './surplusDevices';
 
 type PasswordContext = Context & Callers['password'];
 
@@ -42,6 +43,7 @@ export async function admitDevice(
   // After the write: a change of password that overtakes this either finds the device or shows here.
   const standing = await dropStaleDevicesOf(context, uid);
   if (!standing.some(({ id }) => id === deviceId)) throw wrongCredentials();
+  await signOutSurplusDevices(context, uid, standing);
 
   const token = await auth.createCustomToken(uid, { deviceId });
   return { kind: 'admitted', uid, deviceId, deviceKey, token };
