@@ -14,6 +14,8 @@ export interface ListenOptions {
   includeMetadataChanges?: boolean;
   /** If given, a refusal by the rules is an answer and ends the listener. */
   onRefused?: () => void;
+  /** The listener has failed, and hears nothing until it has started again. */
+  onInterrupted?: () => void;
 }
 
 type Subscribe<Snapshot> = (
@@ -25,7 +27,7 @@ type Subscribe<Snapshot> = (
 function keepListening<Snapshot extends { metadata: { fromCache: boolean } }>(
   subscribe: Subscribe<Snapshot>,
   next: (snapshot: Snapshot) => void,
-  { signal, onRefused }: ListenOptions,
+  { signal, onRefused, onInterrupted }: ListenOptions,
 ): () => void {
   let failures = 0;
   let cancel: (() => void) | undefined;
@@ -42,6 +44,7 @@ function keepListening<Snapshot extends { metadata: { fromCache: boolean } }>(
           onRefused();
           return;
         }
+        onInterrupted?.();
         const timer = setTimeout(start, backoff(failures++));
         cancel = () => clearTimeout(timer);
       },

@@ -1,6 +1,7 @@
 import { positionOf } from '@/domain/chat/ids';
 import { awaitBackfill } from '@/services/chat/local/chats';
-import { fetchFeed, OVERLAP } from '@/services/chat/remote/feeds';
+import { fetchFeed } from '@/services/chat/remote/feeds';
+import { OVERLAP } from '@/services/chat/remote/followFeed';
 import { requireOnline } from '../../device/requireOnline';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';

@@ -1,6 +1,6 @@
 import { FEEDS, type Arrival, type Cursors } from '@/services/chat/arrival';
 import { readCursors } from '@/services/chat/local/chats';
-import { followFeed } from '@/services/chat/remote/feeds';
+import { followFeed } from '@/services/chat/remote/followFeed';
 import { keepTrying } from '../../keepTrying';
 import type { SessionCore } from '../../session/core';
 import type { ChatStore } from '../chatStore';
