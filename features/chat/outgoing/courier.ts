@@ -1,4 +1,4 @@
-import { intersection, xor } from 'es-toolkit';
+import { intersection } from 'es-toolkit';
 import { annotationIdFor, isGroupId } from '@/domain/chat/ids';
 import {
   isReady,
@@ -28,27 +28,29 @@ export function startCourier(
   chats: Chats,
   outbox: Outbox,
 ): void {
-  const membersOf = async (conversationId: string) =>
-    (await chats.find(conversationId))?.memberIds ?? [];
+  async function membershipOf(conversationId: string) {
+    const { memberIds = [], changedAt = 0 } = (await chats.find(conversationId)) ?? {};
 
-  /** The rules refuse a write that is addressed to yesterday's members. */
-  async function haveMembersChanged(conversationId: string, memberIds: string[]) {
-    const arrivals = await fetchConversation(core, conversationId);
-    await store.commit({ arrivals });
-    return arrivals.some(({ conversation }) => xor(conversation.memberIds, memberIds).length > 0);
+    /** The rules refuse a write to yesterday's members, who by now may be the members again. */
+    async function isOutdated() {
+      const arrivals = await fetchConversation(core, conversationId);
+      await store.commit({ arrivals });
+      return arrivals.some(({ updatedAt }) => updatedAt > changedAt);
+    }
+
+    return { memberIds, isOutdated };
   }
 
   async function deliverMessage(message: OutgoingMessage) {
     outbox.mark(message, 'writing');
-    const memberIds = await membersOf(message.conversationId);
+    const { memberIds, isOutdated } = await membershipOf(message.conversationId);
     if (await writeMessage(core, message, memberIds, message.content))
       return outbox.mark(message, 'written');
 
     // The rules also refuse a second write, when the answer to the first was lost.
     const arrivals = await fetchMessage(core, message);
     if (arrivals.length > 0) return store.commit({ arrivals });
-    if (!(await haveMembersChanged(message.conversationId, memberIds)))
-      await outbox.advance(message, 'failed');
+    if (!(await isOutdated())) await outbox.advance(message, 'failed');
   }
 
   async function audienceOf(
@@ -68,14 +70,14 @@ export function startCourier(
   async function deliverAnnotation(outgoing: OutgoingAnnotation) {
     const { conversationId, annotation } = outgoing;
     const key = { conversationId, id: annotationIdFor(core.uid, annotation) };
-    const memberIds = await membersOf(conversationId);
+    const { memberIds, isOutdated } = await membershipOf(conversationId);
     const isWritten = await writeMessage(
       core,
       key,
       await audienceOf(outgoing, memberIds),
       annotation,
     );
-    if (!isWritten && (await haveMembersChanged(conversationId, memberIds))) return;
+    if (!isWritten && (await isOutdated())) return;
     await outbox.remove(outgoing, { arrivals: await fetchMessage(core, key) });
   }
 

@@ -13,6 +13,8 @@ import type { Scope } from '../arrival';
 
 export interface StoredChat extends Chat {
   position: Position;
+  /** When the server last changed the conversation, as far as this device knows. */
+  changedAt: number;
   /** Below these, history may have gaps, and only the server has it all. */
   floors: Record<Scope, Position>;
   readUpTo: number;
@@ -83,6 +85,7 @@ export function toChats(rows: ChatRow[], uid: string): StoredChat[] {
       draft: row.draft,
       ticks,
       position: row.position,
+      changedAt: row.conversationAt,
       floors: { all: row.floor, gallery: row.galleryFloor },
       needsBackfill: Boolean(row.needsBackfill),
       readUpTo: row.readUpTo,

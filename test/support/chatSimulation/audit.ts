@@ -1,11 +1,7 @@
 import { isEqual, partition, sortBy, xor } from 'es-toolkit';
-import { SECOND } from '@/domain/time';
 import { FIRST_REACTION, tokenIn } from './actions';
 
 // What each device should hold is worked out here from the server's documents, with none of chat's own code.
-
-/** A write is stamped a moment before it commits, so two this close may have happened in either order. */
-const SIMULTANEOUS = SECOND / 2;
 
 async function readServer({ lab }) {
   const [messages, receipts] = await Promise.all(
@@ -15,6 +11,7 @@ async function readServer({ lab }) {
     ...each.data(),
     id: each.id,
     sentAt: each.get('sentAt').toMillis(),
+    committedAt: each.createTime.valueOf(),
   }));
   return {
     messages: sortBy(
@@ -67,27 +64,30 @@ function* auditAttempts(world, { messages, annotations }, screens) {
   }
 }
 
+/** The rules judge a message when it commits, which under load is long after it was stamped. */
 function* auditRecipients({ groupId, drifter }, { messages }) {
   const inGroup = messages.filter(({ conversationId }) => conversationId === groupId);
-  const lines = inGroup.filter(({ kind }) => kind === 'group');
-  for (const { id, to, sentAt } of inGroup) {
-    if (lines.some((line) => Math.abs(line.sentAt - sentAt) < SIMULTANEOUS)) continue;
-    const wasIn = lines.findLast((line) => line.sentAt < sentAt).event !== 'removed';
-    if (to.includes(drifter.uid) !== wasIn) yield `${id} was addressed to the wrong members`;
+  let isIn;
+  for (const { id, kind, event, to } of sortBy(inGroup, ['committedAt'])) {
+    if (kind === 'group') isIn = event !== 'removed';
+    else if (to.includes(drifter.uid) !== isIn) yield `${id} was addressed to the wrong members`;
   }
 }
 
+/** A mark is a time, so it also covers a message that was stamped before it and committed after. */
 function* auditBlueTicks({ blueTicks }, { messages, annotations }) {
   for (const { conversationId, uid, tick, viewedAt } of blueTicks) {
-    const unseen = messages
-      .filter(
-        (each) => each.conversationId === conversationId && each.senderId !== uid && each.text,
-      )
-      .filter(
+    const covered = messages.filter(
+      (each) => each.conversationId === conversationId && each.sentAt <= tick,
+    );
+    const marked = covered.filter(({ sentAt }) => sentAt === tick);
+    const unseen = covered
+      .filter(({ senderId, text, sentAt }) => senderId !== uid && text && sentAt > viewedAt)
+      .filter(({ committedAt }) => marked.every((each) => committedAt <= each.committedAt))
+      .find(
         ({ id }) =>
           !annotations.some(({ targetId, senderId }) => targetId === id && senderId === uid),
-      )
-      .find(({ sentAt }) => sentAt > viewedAt && sentAt < tick - SIMULTANEOUS);
+      );
     if (unseen) yield `${unseen.text} turned blue before ${uid} had looked at it`;
   }
 }
