@@ -32,6 +32,8 @@ export async function deleteAccount(
   const { db, timers, uid, now } = context;
   await requirePassword(context, proof);
   await db.runTransaction(async (transaction) => {
+    // The SDK runs this again if the answer to its commit is lost.
+    if ((await transaction.get(erasures(db).doc(uid))).exists) return;
     const { username, avatarUrl } = await requireProfile(context, transaction);
     const { contact } = await requireAccount(context, uid, transaction);
     await signOutDevices(context, transaction, uid);

@@ -108,10 +108,9 @@ test('the sweep finishes an erasure that was cut short, sent messages included',
     timers: { schedule: async () => {} },
     media: { delete: () => Promise.reject(new Error('The media store is down.')) },
   };
-  await deleteAccount(failing, {
-    proof: (await passwordHolder(member)).proof,
-    eraseMessages: true,
-  });
+  const request = { proof: (await passwordHolder(member)).proof, eraseMessages: true };
+  await deleteAccount(failing, request);
+  await expect(deleteAccount(failing, request)).resolves.toBeUndefined();
   await expect(erase(failing, uid)).rejects.toThrow();
   expect(Object.keys((await db.doc(`profiles/${uid}`).get()).data())).toEqual(['deletedAt']);
   expect(await filesFrom(member)).toHaveLength(4);
