@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, maxBy } from 'es-toolkit';
 
 type Scope = 'COLLECTION' | 'COLLECTION_GROUP';
 
@@ -13,12 +13,14 @@ export interface Index {
   fields: (Direction & { fieldPath: string })[];
 }
 
+type OwnIndex = Direction & { queryScope?: Scope };
+
 export interface DeclaredIndexes {
   indexes: Index[];
   fieldOverrides: {
     collectionGroup: string;
     fieldPath: string;
-    indexes: (Direction & { queryScope?: Scope })[];
+    indexes: OwnIndex[];
   }[];
 }
 
@@ -35,15 +37,26 @@ function shapeOf({ collectionGroup, queryScope, fields }: Index) {
   return { collectionGroup, queryScope, last: columns.at(-1), columns: new Set(columns) };
 }
 
-function hasOwnIndex(used: Index, field: Index['fields'][number], declared: DeclaredIndexes) {
+const AUTOMATIC_INDEXES: OwnIndex[] = [
+  { order: 'ASCENDING' },
+  { order: 'DESCENDING' },
+  { arrayConfig: 'CONTAINS' },
+];
+
+/** A field's single-field indexes: those of the nearest override, or else the automatic ones. */
+export function ownIndexesOf(collection: string, path: string, declared: DeclaredIndexes) {
   const overrides = declared.fieldOverrides.filter(
-    ({ collectionGroup }) => collectionGroup === used.collectionGroup,
+    ({ collectionGroup }) => collectionGroup === collection,
   );
+  const enclosing = overrides.filter(({ fieldPath }) => `${path}.`.startsWith(`${fieldPath}.`));
   const override =
-    overrides.find(({ fieldPath }) => `${field.fieldPath}.`.startsWith(`${fieldPath}.`)) ??
+    maxBy(enclosing, ({ fieldPath }) => fieldPath.length) ??
     overrides.find(({ fieldPath }) => fieldPath === '*');
-  if (!override) return used.queryScope === 'COLLECTION';
-  return override.indexes.some(
+  return override?.indexes ?? AUTOMATIC_INDEXES;
+}
+
+function hasOwnIndex(used: Index, field: Index['fields'][number], declared: DeclaredIndexes) {
+  return ownIndexesOf(used.collectionGroup, field.fieldPath, declared).some(
     ({ queryScope = 'COLLECTION', ...own }) =>
       queryScope === used.queryScope && direction(own) === direction(field),
   );
