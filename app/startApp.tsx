@@ -17,6 +17,7 @@ async function startOnDevice(adapters: Adapters): Promise<Client> {
     adapters,
     sqlFiles,
     randomId,
+    requestFrame: (work) => requestAnimationFrame(work),
   });
   watchNetwork((hasNetwork) => client.store.dispatch(networkChanged(hasNetwork)));
   watchForeground((isForeground) => client.store.dispatch(foregroundChanged(isForeground)));

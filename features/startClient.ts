@@ -6,7 +6,7 @@ import type { Runtime } from './session/core';
 import { createSessionHost } from './session/sessionHost';
 import { createStore } from './store';
 
-interface ClientParts extends Pick<Runtime, 'adapters' | 'sqlFiles' | 'randomId'> {
+interface ClientParts extends Pick<Runtime, 'adapters' | 'sqlFiles' | 'randomId' | 'requestFrame'> {
   /** Firebase files the stored sign-in under this name, so changing it signs everyone out. */
   name: string;
   storage: Storage;

@@ -1,4 +1,5 @@
 import { difference, isEqual, keyBy } from 'es-toolkit';
+import type { Person } from '@/domain/people/person';
 import { watchBlocked, watchFriends, watchRequests, watchSelf } from '@/services/people/peopleFeed';
 import { openPeopleStore, type ListName } from '@/services/people/peopleStore';
 import type { SessionCore } from '../session/core';
@@ -22,15 +23,17 @@ export async function startPeople(core: SessionCore) {
     difference(before ?? [], uids).forEach(directory.refresh);
   }
 
-  watchSelf(core, (self) => directory.learn([self]));
-  watchBlocked(core, (uids) => keepList('blockedIds', uids));
-  watchFriends(core, (friends) => {
+  function keepFriends(friends: Person[]): void {
     directory.learn(friends);
     keepList(
       'connectedIds',
       friends.map((friend) => friend.uid),
     );
-  });
+  }
+
+  watchSelf(core, (self) => directory.learn([self]));
+  watchBlocked(core, (uids) => keepList('blockedIds', uids));
+  core.firstScreen.then(() => watchFriends(core, keepFriends)).catch(reportError);
   watchRequests(core, (all) => {
     const requests = keyBy(all, (each) =>
       each.requesterId === uid ? each.addresseeId : each.requesterId,

@@ -13,6 +13,8 @@ export interface Runtime {
   sqlFiles: SqlFiles;
   /** 128 random bits, as 32 hex digits. */
   randomId(): string;
+  /** Runs the work just before the screen's next frame. */
+  requestFrame(work: () => void): void;
   /** Reports a fault that no screen will show. A refusal is no fault, and is dropped. */
   reportError(error: unknown): void;
 }
@@ -30,6 +32,8 @@ export interface SessionCore extends Runtime, Identity {
   database: Database;
   /** Aborts when the session ends. Listeners, timers and retries stop with it. */
   signal: AbortSignal;
+  /** Resolves once the first screen is up. A listener with a long first answer waits for it. */
+  firstScreen: Promise<void>;
   /** Registers how to erase what an area keeps outside the database, for a sign-out. */
   onErase(erase: () => Promise<void>): void;
 }

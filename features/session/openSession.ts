@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { openDatabase } from '@/services/database';
 import { sessionEnded } from '../store';
 import type { Identity, Runtime } from './core';
@@ -21,6 +22,8 @@ export async function openSession(runtime: Runtime, identity: Identity) {
   const { firestore, close: closeFirestore } = backend.openFirestore();
   const lifetime = new AbortController();
   const erasers = [() => sqlFiles.delete(fileName)];
+  let onFirstScreen = noop;
+  const firstScreen = new Promise<void>((resolve) => (onFirstScreen = resolve));
 
   async function close({ erase }: Ending): Promise<void> {
     lifetime.abort();
@@ -38,12 +41,14 @@ export async function openSession(runtime: Runtime, identity: Identity) {
       clock: backend.clock,
       database,
       signal: lifetime.signal,
+      firstScreen,
       onErase: (eraser) => erasers.push(eraser),
       reportError(error) {
         // Work that a sign-out cuts short fails on the closed database, as it should.
         if (!lifetime.signal.aborted) runtime.reportError(error);
       },
     });
+    runtime.requestFrame(() => setTimeout(onFirstScreen));
     return { ...areas, close };
   } catch (error) {
     await close({ erase: false });

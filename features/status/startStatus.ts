@@ -28,7 +28,9 @@ export async function startStatus(core: SessionCore, media: Media) {
   }
 
   feed.watchOwn((own) => update({ own }));
-  feed.watchConnections((byConnection) => update({ byConnection }));
+  core.firstScreen
+    .then(() => feed.watchConnections((byConnection) => update({ byConnection })))
+    .catch(reportError);
   feed.watchViewed((viewedIds) => store.dispatch(statusesChanged({ viewedIds })));
 
   return {

@@ -16,8 +16,11 @@ export async function openPeopleStore(database: Database) {
     ...(await openStoredLists<ListName, string>(database, 'people')),
 
     async readPeople(): Promise<Person[]> {
-      const rows = await database.all<{ person: string }>('SELECT person FROM people');
-      return rows.map(({ person }) => JSON.parse(person) as Person);
+      // As one row, since each row crosses from another thread.
+      const rows = await database.all<{ people: string }>(
+        `SELECT printf('[%s]', group_concat(person)) AS people FROM people`,
+      );
+      return rows.flatMap(({ people }) => JSON.parse(people) as Person[]);
     },
     savePeople: (people: Person[]) =>
       database.run(`REPLACE INTO people SELECT value ->> 'uid', value FROM json_each(?)`, [

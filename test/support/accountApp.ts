@@ -21,6 +21,7 @@ export async function launchApp({ disk = newDisk(), name = randomId(), adapters 
     sqlFiles: disk.sqlFiles,
     adapters: { ...nodeAdapters(disk), firebase: await relayedSettings(), ...adapters },
     randomId,
+    requestFrame: (work) => work(),
   });
   const state = () => client.sessions.get().kind;
   await expect.poll(state).not.toBe('starting');

@@ -106,6 +106,7 @@ export async function openPhone(
       store: await createStore(disk.storage),
       sqlFiles: disk.sqlFiles,
       randomId,
+      requestFrame: (work) => work(),
       reportError: (error) => isFault(error) && faults.push(error),
     },
     { uid: member.uid, deviceId },

@@ -42,7 +42,10 @@ export async function startReceiving(
   store: ChatStore,
   stored: Cursors,
 ): Promise<void> {
-  if (stored.messages !== undefined) return followFeeds(core, store, stored);
+  if (stored.messages !== undefined) {
+    core.firstScreen.then(() => followFeeds(core, store, stored)).catch(core.reportError);
+    return;
+  }
   await keepTrying(core, async () => {
     await syncNewDevice(core, store);
     followFeeds(core, store, await readCursors(core.database));

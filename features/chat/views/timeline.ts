@@ -120,7 +120,9 @@ export function createTimeline(
     );
     return [
       () => lifetime.abort(),
-      ...[chat, rows, outbox, originals, loader.error].map((each) => each.subscribe(publish)),
+      ...[chat, rows, originals, loader.error].map((each) => each.subscribe(publish)),
+      // In time for the same frame, but behind the write, which drawing would hold back.
+      outbox.subscribe(() => core.requestFrame(publish)),
       store.onCommit(takeIn),
       store.arriving.listen((message) => belongsHere(message) && rows.append(message)),
     ];

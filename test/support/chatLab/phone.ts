@@ -44,6 +44,7 @@ export async function openLabPhone(options) {
     database: await openDatabase(await disk.sqlFiles.open('morrow.db')),
     store: await createStore(disk.storage),
     signal: lifetime.signal,
+    firstScreen: Promise.resolve(),
     onErase() {},
     reportError: (error) => lifetime.signal.aborted || onError(error),
   };
