@@ -1,11 +1,11 @@
-import { intersection } from 'es-toolkit';
 import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { cn, IconButton } from '@/components/ui';
 import { CALL_KINDS, type CallKind } from '@/domain/call/record';
+import { selectIsConnected } from '@/features/people/slice';
 import { usePlaceCall } from '@/hooks/call/usePlaceCall';
-import { useConnections } from '@/hooks/people/useConnections';
+import { useLiveState } from '@/hooks/useLiveState';
 import { CalleeSheet } from './CalleeSheet';
 import { KIND_NAMES } from './callWords';
 
@@ -19,9 +19,9 @@ interface Props {
 export function CallButtons({ memberIds, isGroup }: Props) {
   const { place, isBlocked } = usePlaceCall();
   const [choosingFor, setChoosingFor] = useState<CallKind>();
-  const connectedIds = useConnections().map(({ uid }) => uid);
-  const calleeIds = intersection(connectedIds, memberIds);
-  const peerId = isGroup ? undefined : calleeIds[0];
+  const peerId = useLiveState((state) =>
+    isGroup ? undefined : memberIds.find((uid) => selectIsConnected(state, uid)),
+  );
   if (!isGroup && !peerId) return null;
 
   return (
@@ -38,7 +38,7 @@ export function CallButtons({ memberIds, isGroup }: Props) {
       {isGroup && (
         <CalleeSheet
           kind={choosingFor}
-          calleeIds={calleeIds}
+          memberIds={memberIds}
           onPick={place}
           onClose={() => setChoosingFor(undefined)}
         />

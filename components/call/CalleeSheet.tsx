@@ -1,6 +1,8 @@
+import { intersection } from 'es-toolkit';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { EmptyState, Sheet, useAfterSheet } from '@/components/ui';
 import type { CallKind } from '@/domain/call/record';
+import { useConnections } from '@/hooks/people/useConnections';
 import { PeopleList } from '../people/PeopleList';
 import { PersonRow } from '../people/PersonRow';
 import { KIND_NAMES } from './callWords';
@@ -16,13 +18,15 @@ function CalleeRow({ uid, onPick }: { uid: string; onPick: () => void }) {
 interface Props {
   /** With none, the sheet is closed. */
   kind: CallKind | undefined;
-  calleeIds: string[];
+  memberIds: readonly string[];
   onPick: (calleeId: string, kind: CallKind) => void;
   onClose: () => void;
 }
 
 /** Asks whom of a group to call. */
-export function CalleeSheet({ kind, calleeIds, onPick, onClose }: Props) {
+export function CalleeSheet({ kind, memberIds, onPick, onClose }: Props) {
+  const connectedIds = useConnections().map(({ uid }) => uid);
+  const calleeIds = intersection(connectedIds, memberIds);
   const isLong = calleeIds.length > MOST_THAT_FIT;
   const rowOf = (uid: string) => (
     <CalleeRow key={uid} uid={uid} onPick={() => kind && onPick(uid, kind)} />

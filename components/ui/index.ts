@@ -8,6 +8,7 @@ export { Chip } from './Chip';
 export { ChoiceRow } from './ChoiceRow';
 export { cn } from './cn';
 export { Counter } from './Counter';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { ErrorState } from './ErrorState';

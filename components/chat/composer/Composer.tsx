@@ -3,7 +3,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useEffect, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 import { VoiceRecorder } from '@/components/media/VoiceRecorder';
-import { Counter, IconButton, InlineError, Input } from '@/components/ui';
+import { Counter, Deferred, IconButton, InlineError, Input } from '@/components/ui';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chat/limits';
 import { isBlank } from '@/domain/text';
 import { useComposer } from '@/hooks/chat/useComposer';
@@ -29,7 +29,9 @@ export function Composer() {
         </View>
       )}
       <View className="flex-row items-end p-1">
-        <AttachButton disabled={isEditing} onSend={sendFiles} />
+        <Deferred className="size-11">
+          <AttachButton disabled={isEditing} onSend={sendFiles} />
+        </Deferred>
         <Input
           ref={input}
           multiline
@@ -39,17 +41,19 @@ export function Composer() {
           className="max-h-36 min-h-11 flex-1 px-1 py-3 web:[field-sizing:content]"
           onChangeText={change}
         />
-        {(isEditing || !isBlank(text)) && !hasVoiceNote ? (
-          <IconButton
-            icon={isEditing ? Check : SendHorizontal}
-            label={isEditing ? 'Save' : 'Send'}
-            variant="primary"
-            busy={isSaving}
-            onPress={submit}
-          />
-        ) : (
-          <VoiceRecorder onRecorded={(note) => sendFiles([note])} onHoldsNote={setHasVoiceNote} />
-        )}
+        <Deferred className="size-11">
+          {(isEditing || !isBlank(text)) && !hasVoiceNote ? (
+            <IconButton
+              icon={isEditing ? Check : SendHorizontal}
+              label={isEditing ? 'Save' : 'Send'}
+              variant="primary"
+              busy={isSaving}
+              onPress={submit}
+            />
+          ) : (
+            <VoiceRecorder onRecorded={(note) => sendFiles([note])} onHoldsNote={setHasVoiceNote} />
+          )}
+        </Deferred>
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
 import { CallButtons } from '@/components/call/CallButtons';
-import { IconButton, ScreenHeader } from '@/components/ui';
+import { Deferred, IconButton, ScreenHeader } from '@/components/ui';
 import { useChatField } from '@/hooks/chat/useChat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { ChatHeading } from './ChatHeading';
@@ -15,14 +15,16 @@ export function ConversationHeader() {
     <ScreenHeader
       className="gap-0 pl-0 pr-1"
       actions={
-        <View className="flex-row">
-          {isMember && memberIds && <CallButtons memberIds={memberIds} isGroup={isGroup} />}
-          <IconButton
-            icon={EllipsisVertical}
-            label="Chat options"
-            onPress={() => sheet.set({ kind: 'chat' })}
-          />
-        </View>
+        <Deferred className="w-[132px]">
+          <View className="flex-row">
+            {isMember && memberIds && <CallButtons memberIds={memberIds} isGroup={isGroup} />}
+            <IconButton
+              icon={EllipsisVertical}
+              label="Chat options"
+              onPress={() => sheet.set({ kind: 'chat' })}
+            />
+          </View>
+        </Deferred>
       }
     >
       <ChatHeading />
