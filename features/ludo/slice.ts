@@ -27,8 +27,8 @@ export const ludoSlice = createSlice({
   },
   selectors: {
     selectLiveGames: (state) => state.liveGames,
-    selectIsLive: (state, gameId: string | null) =>
-      state.liveGames?.some(({ id }) => id === gameId) ?? false,
+    selectLiveGame: (state, gameId: string | null) =>
+      state.liveGames?.find(({ id }) => id === gameId),
     selectWaitingCount: (state, uid: string) =>
       state.liveGames?.filter((game) => waitsFor(game, uid)).length ?? 0,
     selectClip: (state, gameId: string) => state.clips.find((clip) => clip.gameId === gameId),
@@ -36,5 +36,5 @@ export const ludoSlice = createSlice({
 });
 
 export const { liveGamesChanged, clipsChanged } = ludoSlice.actions;
-export const { selectLiveGames, selectIsLive, selectWaitingCount, selectClip } =
+export const { selectLiveGames, selectLiveGame, selectWaitingCount, selectClip } =
   ludoSlice.selectors;

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { idSchema } from '@/domain/ids';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Game, Invitation, StartedGame } from '@/domain/ludo/game';
@@ -9,7 +9,7 @@ import type { SessionCore } from '../session/core';
 import { watchState } from '../watchState';
 import { createPlayback, type Playback } from './playback';
 import type { Scene } from './scene';
-import { selectIsLive } from './slice';
+import { selectLiveGame } from './slice';
 
 export interface Playing {
   kind: 'playing';
@@ -63,16 +63,16 @@ export function createTable(core: SessionCore, gameId: string) {
       if (!idSchema.isValidSync(gameId)) return receive(null);
       const following = new AbortController();
       const scope = { ...core, signal: following.signal };
-      let stopWatching = watchGame(scope, gameId, receive);
+      let stopWatching = noop;
 
-      // A player who was dropped can be invited again.
+      // The list of live games brings each move, and a second listener would read it again.
       watchState(
         scope,
-        (state) => selectIsLive(state, gameId),
-        (isLive) => {
-          if (!isLive || get().kind !== 'gone') return;
+        (state) => selectLiveGame(state, gameId),
+        (live) => {
           stopWatching();
-          stopWatching = watchGame(scope, gameId, receive);
+          stopWatching = live ? noop : watchGame(scope, gameId, receive);
+          if (live) receive(live);
         },
       );
 

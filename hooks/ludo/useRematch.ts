@@ -1,5 +1,5 @@
 import type { StartedGame } from '@/domain/ludo/game';
-import { selectIsLive } from '@/features/ludo/slice';
+import { selectLiveGame } from '@/features/ludo/slice';
 import { useAction } from '../useAction';
 import { useAppNavigation } from '../useAppNavigation';
 import { useLiveState } from '../useLiveState';
@@ -10,7 +10,7 @@ export function useRematch(game: StartedGame) {
   const { ludo, uid } = useSession();
   const navigation = useAppNavigation();
   const toast = useToast();
-  const isOffered = useLiveState((state) => selectIsLive(state, game.rematchId));
+  const isOffered = useLiveState((state) => Boolean(selectLiveGame(state, game.rematchId)));
 
   const action = useAction(async () => {
     const { id, hostId, playerIds } = await ludo.rematch(game.id);
