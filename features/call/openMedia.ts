@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { debounce, once } from 'es-toolkit';
 import type { CallRecord } from '@/domain/call/record';
 import { SECOND } from '@/domain/time';
 import type { CallTransport, ConnectOptions } from '@/services/call/callTransport';
@@ -19,6 +19,8 @@ export function openMedia(
 ) {
   const write = createSignalWriter(scope, record.id);
   const outgoing = createGate<string>();
+  // The first sound and picture go first.
+  const pulseSoon = debounce(write.pulse, SECOND / 2, scope);
   let isLinked = false;
 
   const connection = transport.connect({
@@ -28,7 +30,8 @@ export function openMedia(
       if (isUp === isLinked) return;
       isLinked = isUp;
       // Also as it breaks: the link was up until now, so the time to mend it counts from here.
-      write.pulse();
+      if (isUp) pulseSoon();
+      else write.pulse();
       onLink(isUp);
     },
     onError,
