@@ -12,7 +12,7 @@ const notForPhones = [
 
 let bundles;
 beforeAll(async () => {
-  bundles = await exportRelease('--no-bytecode', '--no-minify', '--source-maps');
+  bundles = await exportRelease('--no-bytecode', '--no-minify');
 }, 15 * MINUTE);
 
 test.each(['ios', 'android'])('the %s bundle holds the app and no stand-in', async (platform) => {
