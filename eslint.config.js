@@ -45,6 +45,11 @@ const packages = {
     regex: '^@?firebase(-admin|-functions)?(/|$)',
     message: 'In the app, only services/ and lib/ talk to Firebase.',
   },
+  barrels: {
+    regex: '^(@expo/vector-icons|date-fns|lucide-react-native)$',
+    allowTypeImports: true,
+    message: 'Metro would bundle the whole library: import each part by its own path.',
+  },
 };
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -98,9 +103,16 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['{app,components,hooks,constants,types,utils}/**'], rules: forbid(packages.firebase) },
-  { files: ['features/**'], rules: forbid(packages.phone, packages.firebase) },
-  { files: ['domain/**'], rules: forbid(packages.react, packages.phone, packages.firebase) },
+  {
+    files: ['{app,components,hooks,constants,types,utils}/**'],
+    rules: forbid(packages.firebase, packages.barrels),
+  },
+  { files: ['features/**'], rules: forbid(packages.phone, packages.firebase, packages.barrels) },
+  { files: ['{services,lib}/**'], rules: forbid(packages.barrels) },
+  {
+    files: ['domain/**'],
+    rules: forbid(packages.react, packages.phone, packages.firebase, packages.barrels),
+  },
   { files: ['functions/**'], rules: forbid(packages.react, packages.phone) },
   {
     files: [`{${[...aboveDomain, ...leaves]}}/**`],
