@@ -1,4 +1,3 @@
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Trash from 'lucide-react-native/icons/trash';
 import { IconButton, ModalWindow, OverlayHost, ScreenHeader } from '@/components/ui';
 import { usePreview, type PreviewOptions } from '@/hooks/media/usePreview';
@@ -17,37 +16,35 @@ export function MediaPreview(options: PreviewOptions) {
   return (
     <ModalWindow label="Preview" visible={shown !== undefined} onClose={preview.close}>
       {shown && (
-        <Stage>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <ScreenHeader
-              close
-              title={isSeveral ? `${items.indexOf(shown) + 1} of ${items.length}` : 'Preview'}
-              actions={
-                isSeveral && (
-                  <IconButton
-                    icon={Trash}
-                    label="Remove"
-                    tone="ink"
-                    onPress={() => preview.remove(shown)}
-                  />
-                )
-              }
-              className="border-b-0"
-              onBack={preview.close}
-            />
-            {shown.kind === 'photo' ? (
-              <MediaImage media={shown} />
-            ) : (
-              <VideoPlayer media={shown} paused />
-            )}
-            {isSeveral && <Filmstrip items={items} shown={shown} onShow={preview.show} />}
-            <CaptionBar
-              caption={preview.caption}
-              limit={options.captionLimit}
-              onChange={preview.setCaption}
-              onSend={preview.send}
-            />
-          </KeyboardAvoidingView>
+        <Stage avoidKeyboard>
+          <ScreenHeader
+            close
+            title={isSeveral ? `${items.indexOf(shown) + 1} of ${items.length}` : 'Preview'}
+            actions={
+              isSeveral && (
+                <IconButton
+                  icon={Trash}
+                  label="Remove"
+                  tone="ink"
+                  onPress={() => preview.remove(shown)}
+                />
+              )
+            }
+            className="border-b-0"
+            onBack={preview.close}
+          />
+          {shown.kind === 'photo' ? (
+            <MediaImage media={shown} />
+          ) : (
+            <VideoPlayer media={shown} paused />
+          )}
+          {isSeveral && <Filmstrip items={items} shown={shown} onShow={preview.show} />}
+          <CaptionBar
+            caption={preview.caption}
+            limit={options.captionLimit}
+            onChange={preview.setCaption}
+            onSend={preview.send}
+          />
         </Stage>
       )}
       <OverlayHost />

@@ -1,13 +1,22 @@
 import { View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from './cn';
 
 interface Props extends Omit<ViewProps, 'style'> {
   /** The edges to keep clear. A tab passes `['top']`, since the tab bar clears the bottom. */
   edges?: readonly ('top' | 'bottom')[];
+  /** Ends above an open keyboard, so that what stands at the bottom stays in reach. */
+  avoidKeyboard?: boolean;
 }
 
-export function Screen({ edges = ['top', 'bottom'], className, ...props }: Props) {
+export function Screen({
+  edges = ['top', 'bottom'],
+  avoidKeyboard,
+  className,
+  children,
+  ...props
+}: Props) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -17,6 +26,14 @@ export function Screen({ edges = ['top', 'bottom'], className, ...props }: Props
         paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
       }}
       {...props}
-    />
+    >
+      {avoidKeyboard ? (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { expectShown, fill, goTo, navigation, openLink, press, runApp } from './support/app';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { doc, setDoc, Timestamp } from 'firebase/firestore';
 import {
   DeviceEventEmitter,
@@ -12,7 +12,7 @@ import {
 import { palettes } from '@/constants/theme';
 import { convertTimes } from '@/domain/call/record';
 import { ringingCall } from './support/documents';
-import { contact, direct, SCREENS, SHEETS, SIGNED_OUT_SCREENS, TABS } from './support/tour';
+import { contact, direct, group, SCREENS, SHEETS, SIGNED_OUT_SCREENS, TABS } from './support/tour';
 
 const connection = {
   receive() {},
@@ -73,6 +73,17 @@ describe('signed in', () => {
     goTo(name, params);
     await press(button);
     await expectShown(words);
+  });
+
+  test.each([
+    ['Create group', 'NewGroup', undefined],
+    ['Add to group', 'AddMembers', group],
+    ['Invite', 'NewLudoGame', undefined],
+  ])('"%s" is in a view that avoids the keyboard', async (button, name, params) => {
+    goTo(name, params);
+    await expectShown('Cleo Marsh');
+    const avoiding = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
+    expect(avoiding.getByRole('button', { name: button })).toBeOnTheScreen();
   });
 
   test('holding a message opens its options', async () => {

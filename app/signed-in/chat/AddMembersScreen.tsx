@@ -21,7 +21,7 @@ export function AddMembersScreen({ navigation, route }: ScreenProps<'AddMembers'
   const add = () => mutate(undefined, { onSuccess: () => navigation.goBack() });
 
   return (
-    <Screen>
+    <Screen avoidKeyboard>
       <ScreenHeader title="Add members" />
       <ConnectionPicker
         exclude={presentIds}

@@ -15,7 +15,7 @@ export function NewGroupScreen() {
   const { uri } = useMediaUri(photo ?? null);
 
   return (
-    <Screen>
+    <Screen avoidKeyboard>
       <ScreenHeader title="New group" />
       <View className="flex-row items-start gap-4 px-4 pt-4">
         <GroupPhotoButton hasPhoto={photo !== undefined} onChange={setPhoto}>

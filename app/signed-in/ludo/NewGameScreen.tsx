@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ModeCards } from '@/components/ludo/lobby/ModeCards';
 import { ConnectionPicker } from '@/components/people/ConnectionPicker';
 import { Button, OfflineBanner, Screen, ScreenHeader, Text } from '@/components/ui';
@@ -13,33 +12,31 @@ export function NewGameScreen({ route }: ScreenProps<'NewLudoGame'>) {
   const { mode, setMode, inviteeIds, setInviteeIds, missing, create } = useNewGame(route.params);
 
   return (
-    <Screen>
+    <Screen avoidKeyboard>
       <ScreenHeader title="New game" />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <ConnectionPicker
-          header={<ModeCards chosen={mode} onChoose={setMode} />}
-          selected={inviteeIds}
-          onChange={setInviteeIds}
-          max={MAX_INVITEES}
+      <ConnectionPicker
+        header={<ModeCards chosen={mode} onChoose={setMode} />}
+        selected={inviteeIds}
+        onChange={setInviteeIds}
+        max={MAX_INVITEES}
+      />
+      <View className="gap-2 px-4 py-3">
+        {isOnline ? (
+          <Text role="status" variant="note" tone="muted" className="text-center">
+            {missing > 0
+              ? `Choose ${missing} more to play with.`
+              : `${inviteeIds.length + 1} players, with you.`}
+          </Text>
+        ) : (
+          <OfflineBanner />
+        )}
+        <Button
+          label="Invite"
+          disabled={missing > 0 || !isOnline}
+          busy={create.isPending}
+          onPress={() => create.run()}
         />
-        <View className="gap-2 px-4 py-3">
-          {isOnline ? (
-            <Text role="status" variant="note" tone="muted" className="text-center">
-              {missing > 0
-                ? `Choose ${missing} more to play with.`
-                : `${inviteeIds.length + 1} players, with you.`}
-            </Text>
-          ) : (
-            <OfflineBanner />
-          )}
-          <Button
-            label="Invite"
-            disabled={missing > 0 || !isOnline}
-            busy={create.isPending}
-            onPress={() => create.run()}
-          />
-        </View>
-      </KeyboardAvoidingView>
+      </View>
     </Screen>
   );
 }

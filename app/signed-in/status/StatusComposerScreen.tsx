@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AttachButton } from '@/components/status/composer/AttachButton';
 import { MediaDraft } from '@/components/status/composer/MediaDraft';
 import { TextDraft } from '@/components/status/composer/TextDraft';
@@ -20,7 +19,7 @@ export function StatusComposerScreen({ navigation }: ScreenProps<'StatusComposer
   }, [isPosted, navigation]);
 
   return (
-    <Screen>
+    <Screen avoidKeyboard>
       <ScreenHeader
         close
         title="New status"
@@ -35,21 +34,15 @@ export function StatusComposerScreen({ navigation }: ScreenProps<'StatusComposer
           />
         }
       />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 gap-2 px-4 py-3">
-          {isPosting && file && <ProgressBar label="Posting" value={progress} />}
-          <InlineError message={error} />
-          {file ? (
-            <MediaDraft file={file} composer={composer} />
-          ) : (
-            <TextDraft composer={composer} />
-          )}
-          <View className="flex-row items-center justify-between gap-3">
-            <AttachButton composer={composer} />
-            <Counter text={text} limit={MAX_STATUS_LENGTH} />
-          </View>
+      <View className="flex-1 gap-2 px-4 py-3">
+        {isPosting && file && <ProgressBar label="Posting" value={progress} />}
+        <InlineError message={error} />
+        {file ? <MediaDraft file={file} composer={composer} /> : <TextDraft composer={composer} />}
+        <View className="flex-row items-center justify-between gap-3">
+          <AttachButton composer={composer} />
+          <Counter text={text} limit={MAX_STATUS_LENGTH} />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Screen>
   );
 }

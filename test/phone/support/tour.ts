@@ -2,7 +2,7 @@ import { photo, video } from './documents';
 
 export const contact = 'ana@example.com';
 export const direct = { conversationId: 'ana_ben' };
-const group = { conversationId: 'group-swimmers' };
+export const group = { conversationId: 'group-swimmers' };
 
 /** A route, its parameters, and what it must show. */
 export const SIGNED_OUT_SCREENS = [
