@@ -23,9 +23,16 @@ export function SessionFailure({ identity, error }: { identity: Identity; error:
       <ErrorState
         title="Your chats didn't open"
         message={describeError(error)}
+        className="pb-2"
         onRetry={() => void sessions.open(identity)}
       />
-      <Button label="Sign out" variant="plain" className="self-center" onPress={signOut} />
+      <Button
+        label="Sign out"
+        variant="plain"
+        size="small"
+        className="self-center"
+        onPress={signOut}
+      />
     </Screen>
   );
 }
