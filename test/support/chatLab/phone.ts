@@ -45,6 +45,7 @@ export async function openLabPhone(options) {
     store: await createStore(disk.storage),
     signal: lifetime.signal,
     firstScreen: Promise.resolve(),
+    requestFrame: (work) => work(),
     onErase() {},
     reportError: (error) => lifetime.signal.aborted || onError(error),
   };
