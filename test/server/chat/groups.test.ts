@@ -1,7 +1,8 @@
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { chatApi } from '@/domain/chat/api';
 import { groupIdFor } from '@/domain/chat/ids';
 import { addMembers, leaveGroup, removeMember } from '@/functions/src/chat/groups';
+import * as writes from '@/services/chat/remote/writes';
 import { actingAs, newGroup, newPair, post, watch } from '@/test/support/chat';
 import { admit, openPhone, randomId, stopClients } from '@/test/support/client';
 import { localPhoto } from '@/test/support/mediaFiles';
@@ -133,6 +134,26 @@ test('a queued message goes to the members of the moment; a newcomer and a leave
 
   await addMembers(await actingAs(a), { conversationId, memberIds: [c.uid] });
   await expect.poll(() => cleos.chat().isMember).toBe(true);
+});
+
+test('a message is sent again if a member was out only while it was being written', async () => {
+  const [a, b, c, conversationId] = await newGroup();
+  const ben = await openPhone(b);
+  const bens = watch(ben, conversationId);
+  await expect.poll(bens.chat).toBeTruthy();
+
+  const { writeMessage } = writes;
+  const write = vi.spyOn(writes, 'writeMessage').mockImplementationOnce(async (...args) => {
+    await removeMember(await actingAs(a), { conversationId, memberId: c.uid });
+    const isWritten = await writeMessage(...args);
+    await addMembers(await actingAs(a), { conversationId, memberIds: [c.uid] });
+    return isWritten;
+  });
+  onTestFinished(() => write.mockRestore());
+
+  await ben.chat.sendText(conversationId, 'Still on?');
+  await expect.poll(bens.states).toEqual(['sent']);
+  expect(write).toHaveNthResolvedWith(1, false);
 });
 
 test('when the only admin leaves, the longest-standing member takes over', async () => {
