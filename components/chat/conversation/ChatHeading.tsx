@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { counted } from '@/domain/wording';
 import { useChatField, useChatTitle } from '@/hooks/chat/useChat';
@@ -8,9 +8,13 @@ import { useTypingLine } from '@/hooks/chat/useTypingLine';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { ChatAvatar } from '../ChatAvatar';
 
+/** On a narrower screen, the name needs the picture's room. */
+const WIDTH_FOR_AVATAR = 350;
+
 export function ChatHeading() {
   const { id, isGroup } = useConversation();
   const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
   const peerId = useChatField(id, 'peerId');
   const photoUrl = useChatField(id, 'photoUrl');
   const memberIds = useChatField(id, 'memberIds');
@@ -30,7 +34,9 @@ export function ChatHeading() {
           : navigation.navigate('GroupInfo', { conversationId: id })
       }
     >
-      <ChatAvatar conversationId={id} peerId={peerId} photoUrl={photoUrl} size={40} />
+      {width >= WIDTH_FOR_AVATAR && (
+        <ChatAvatar conversationId={id} peerId={peerId} photoUrl={photoUrl} size={40} />
+      )}
       <View className="flex-1">
         <Text
           role="heading"
