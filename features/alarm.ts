@@ -2,7 +2,7 @@ import { DAY } from '@/domain/time';
 import type { SessionCore } from './session/core';
 
 /**
- * Rings whenever the server tells the time, and once the wait that was last set has passed. Gives
+ * Rings whenever the clock is set or shifts, and once the wait that was last set has passed. Gives
  * the function that sets the wait, or with nothing clears it.
  */
 export function createAlarm({ clock, signal }: SessionCore, ring: () => void) {
