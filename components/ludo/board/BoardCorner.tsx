@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { BASE, HOME, QUARTER, STAR, TOKENS_EACH, TRACK_END, type Seat } from '@/domain/ludo/board';
 import { useColors } from '@/hooks/useColors';
 import { seatLooks } from '../seatLooks';
@@ -15,13 +15,25 @@ const PLAIN_SQUARES = [...range(1, QUARTER - 2), TRACK_END - 1, TRACK_END];
 
 const at = ({ x, y }: Point) => `translate(${x} ${y})`;
 
-const rounded = ({ x, y }: Point, side = 0.9, rx = 0.2) => ({
-  x: x - side / 2,
-  y: y - side / 2,
-  width: side,
-  height: side,
-  rx,
-});
+/** Rounded squares in one path, since a phone makes a view of each shape. */
+function squares(centres: Point[], side = 0.9, radius = 0.2): string {
+  const edge = side - 2 * radius;
+  const bend = (x: number, y: number) => `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
+  const outline =
+    `h${edge}${bend(1, 1)}v${edge}${bend(-1, 1)}` +
+    `h${-edge}${bend(-1, -1)}v${-edge}${bend(1, -1)}z`;
+  return centres.map(({ x, y }) => `M${x - edge / 2} ${y - side / 2}${outline}`).join('');
+}
+
+const SOCKETS = range(TOKENS_EACH).map((token) => pointOf(0, BASE, token));
+const PATHS = {
+  yard: squares([YARD], 5.8, 0.8),
+  lawn: squares([YARD], 4.4, 1.1),
+  sockets: squares(SOCKETS, 1.68, 0.84),
+  start: squares([ringPoint(0)]),
+  ring: squares(PLAIN_SQUARES.map(ringPoint)),
+  column: squares(range(TRACK_END + 1, HOME).map((position) => pointOf(0, position))),
+};
 
 /** A quarter of the board: one seat's yard, stretch of the ring, home column and home. */
 export function BoardCorner({
@@ -43,31 +55,17 @@ export function BoardCorner({
 
   return (
     <G transform={`rotate(${corner * 90})`} strokeLinejoin="round" strokeLinecap="round">
-      <Rect {...rounded(YARD, 5.8, 0.8)} fill={strong} />
-      <Rect
-        {...rounded(YARD, 4.4, 1.1)}
-        fill={colors.boardSquare}
-        fillOpacity={isTaken ? 1 : 0.5}
-      />
-      {range(TOKENS_EACH).map((token) => (
-        <Circle key={token} transform={at(pointOf(0, BASE, token))} r={0.84} fill={soft} />
-      ))}
+      <Path d={PATHS.yard} fill={strong} />
+      <Path d={PATHS.lawn} fill={colors.boardSquare} fillOpacity={isTaken ? 1 : 0.5} />
+      <Path d={PATHS.sockets} fill={soft} />
 
-      <Rect {...rounded(ringPoint(0))} fill={strong} />
+      <Path d={PATHS.start} fill={strong} />
       <Path
         {...arrow}
         transform={at(ringPoint(0))}
         stroke={colors[isTaken ? look.ink : look.color]}
       />
-      {PLAIN_SQUARES.map((square) => (
-        <Rect
-          key={square}
-          {...rounded(ringPoint(square))}
-          fill={colors.boardSquare}
-          stroke={colors.boardLine}
-          strokeWidth={0.03}
-        />
-      ))}
+      <Path d={PATHS.ring} fill={colors.boardSquare} stroke={colors.boardLine} strokeWidth={0.03} />
       <Path
         d={STAR_PATH}
         transform={`${at(ringPoint(STAR))} rotate(${corner * -90})`}
@@ -77,14 +75,7 @@ export function BoardCorner({
       />
 
       {isTaken && <Path {...arrow} transform={at(pointOf(0, TRACK_END))} stroke={strong} />}
-      {range(TRACK_END + 1, HOME).map((position) => (
-        <Rect
-          key={position}
-          {...rounded(pointOf(0, position))}
-          fill={strong}
-          fillOpacity={paleness}
-        />
-      ))}
+      <Path d={PATHS.column} fill={strong} fillOpacity={paleness} />
       <Path d={HOME_PATH} fill={strong} stroke={strong} strokeWidth={0.22} opacity={paleness} />
     </G>
   );
