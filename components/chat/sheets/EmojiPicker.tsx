@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip, EmptyState, SearchField } from '@/components/ui';
@@ -14,6 +15,7 @@ export function EmojiPicker({ message }: { message: Message }) {
   const { choose } = useReaction(message);
   const { query, setQuery, listKey, emojis, categories, toneSample, nextTone } = useEmojiChoices();
   const { width } = useWindowDimensions();
+  const columns = Math.floor(width / CELL_WIDTH);
 
   return (
     <>
@@ -46,18 +48,20 @@ export function EmojiPicker({ message }: { message: Message }) {
       </ScrollView>
       <FlashList
         key={listKey}
-        data={emojis}
-        numColumns={Math.floor(width / CELL_WIDTH)}
+        // The list measures each of its items, so it is given lines and not a hundred cells.
+        data={chunk(emojis, columns)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 12 }}
         ListEmptyComponent={<EmptyState icon={SearchX} title="No emoji has that name." />}
-        renderItem={({ item: { emoji, name } }) => (
-          <EmojiButton
-            emoji={emoji}
-            label={name}
-            className="my-0.5 self-center"
-            onPress={() => choose(emoji)}
-          />
+        renderItem={({ item: line }) => (
+          <View
+            className="flex-row justify-around py-0.5"
+            style={{ width: `${(100 * line.length) / columns}%` }}
+          >
+            {line.map(({ emoji, name }, column) => (
+              <EmojiButton key={column} emoji={emoji} label={name} onPress={() => choose(emoji)} />
+            ))}
+          </View>
         )}
       />
     </>
