@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { FieldValue, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { finishInTurn } from '../core/finishAll';
-import { forEachDocument } from '../core/forEachDocument';
+import { deleteAll, forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { personOf } from '../people/relations';
 import { conversations, messagesOf, receiptsOf, typingOf } from './documents';
@@ -50,8 +50,8 @@ export function eraseMember(context: Context, uid: string): Promise<void> {
   const settings = db.collectionGroup('chatSettings').where('to', 'array-contains', uid);
   return finishInTurn([
     () => leaveChats(context, uid),
-    () => forEachDocument(settings.orderBy('updatedAt'), ({ ref }) => ref.delete()),
-    () => forEachDocument(sentBy(db, uid, ['hide']), ({ ref }) => ref.delete()),
+    () => deleteAll(settings.orderBy('updatedAt')),
+    () => deleteAll(sentBy(db, uid, ['hide'])),
   ]);
 }
 

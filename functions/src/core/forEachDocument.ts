@@ -2,6 +2,7 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { failuresOf, throwTogether } from './finishAll';
 
 const PAGE_SIZE = 100;
+const DELETIONS_AT_ONCE = 500;
 
 /**
  * Works through all that a query finds, a page at a time. One failure stops no other work; the
@@ -29,4 +30,13 @@ export function forEachDocument<Data>(
   { pageSize = PAGE_SIZE } = {},
 ): Promise<void> {
   return forEachPage(query, pageSize, (page) => page.map((document) => visit(document)));
+}
+
+/** Deletes all that a query finds, with one request for each page. */
+export function deleteAll<Data>(query: Query<Data>): Promise<void> {
+  return forEachPage(query, DELETIONS_AT_ONCE, (page) => {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) batch.delete(ref);
+    return page.length > 0 ? [batch.commit()] : [];
+  });
 }

@@ -1,5 +1,5 @@
 import { finishInTurn } from '../core/finishAll';
-import { forEachDocument } from '../core/forEachDocument';
+import { deleteAll, forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { blocks, connections, friendsOf } from './documents';
 
@@ -21,7 +21,7 @@ export function eraseRelations(context: Context, uid: string): Promise<void> {
   const all = blocks(context.db);
   return finishInTurn([
     () => eraseConnections(context, uid),
-    () => forEachDocument(all.where('blockerId', '==', uid), ({ ref }) => ref.delete()),
-    () => forEachDocument(all.where('blockedId', '==', uid), ({ ref }) => ref.delete()),
+    () => deleteAll(all.where('blockerId', '==', uid)),
+    () => deleteAll(all.where('blockedId', '==', uid)),
   ]);
 }

@@ -2,7 +2,7 @@ import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { StatusDocument } from '@/domain/status/status';
 import type { MemberContext } from '../core/caller';
 import { finishInTurn } from '../core/finishAll';
-import { forEachDocument } from '../core/forEachDocument';
+import { deleteAll, forEachDocument } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { shareStatuses, statuses } from './statuses';
 
@@ -15,7 +15,7 @@ const STATUSES_AT_ONCE = 20;
 async function erase(context: Context, stored: StoredStatus): Promise<void> {
   const status = stored.data();
   if (!status) return;
-  await forEachDocument(stored.ref.collection('views'), ({ ref }) => ref.delete());
+  await deleteAll(stored.ref.collection('views'));
   if (status.kind !== 'text') await context.media?.delete(status.mediaKey);
   await stored.ref.delete();
 }
@@ -52,6 +52,6 @@ export function eraseStatusesOf(context: Context, uid: string): Promise<void> {
   const views = context.db.collectionGroup('views').where('viewerId', '==', uid);
   return finishInTurn([
     () => forEachDocument(own, (status) => erase(context, status)),
-    () => forEachDocument(views, ({ ref }) => ref.delete()),
+    () => deleteAll(views),
   ]);
 }
