@@ -34,11 +34,13 @@ export function leaveAllGames(context: Context, uid: string): Promise<void> {
 export async function withdrawInvites(context: Context, change: BlockChange): Promise<void> {
   const { blockerId, blockedId, isBlocked } = change;
   if (!isBlocked) return;
-  await forEachDocument(liveGamesOf(context, blockerId), ({ id }) =>
-    changeGame(context, id, (game) => {
+  await forEachDocument(liveGamesOf(context, blockerId), async (found) => {
+    // The block has ended their connection, so no game can gain them both from here on.
+    if (!found.data().playerIds.includes(blockedId)) return;
+    await changeGame(context, found.id, (game) => {
       if (game.state !== 'inviting' || !game.playerIds.includes(blockedId)) return game;
       if (game.hostId === blockerId) return withoutGuest(game, blockedId);
       return game.hostId === blockedId ? withoutGuest(game, blockerId) : game;
-    }),
-  );
+    });
+  });
 }
