@@ -1,12 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { deleteApp } from 'firebase/app';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { expect } from 'vitest';
-import { signInAddress } from '@/domain/account/contact';
 import { foregroundChanged, networkChanged } from '@/features/device/slice';
 import { startClient } from '@/features/startClient';
-import { connectBackend } from '@/services/backend';
 import { db } from './admin';
 import { newDisk, nodeAdapters, randomId, relayedSettings, stopLater } from './client';
 
@@ -51,20 +48,6 @@ export async function signedInApp(member) {
   const app = await launchApp();
   await app.account.signIn(member);
   return app;
-}
-
-/** The bare SDK, signed out. */
-export async function visitor() {
-  const backend = connectBackend(await relayedSettings(), randomId(), inMemoryPersistence);
-  stopLater(() => deleteApp(backend.auth.app));
-  return backend;
-}
-
-/** The bare SDK, with the token that a password alone earns. */
-export async function passwordHolder({ contact, password }) {
-  const backend = await visitor();
-  const { user } = await signInWithEmailAndPassword(backend.auth, signInAddress(contact), password);
-  return { ...backend, user, proof: await user.getIdToken() };
 }
 
 export async function deviceIdsOf({ uid }) {

@@ -3,12 +3,12 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { accountApi } from '@/domain/account/api';
 import { MINUTE } from '@/domain/time';
 import { sendCode } from '@/functions/src/account/codes';
-import { visitor } from '@/test/support/accountApp';
 import { db, serverContext } from '@/test/support/admin';
 import { admit } from '@/test/support/client';
 import { moveClock } from '@/test/support/clock';
 import { waitForCode } from '@/test/support/inbox';
 import { codeOtherThan, createMember, newDetails } from '@/test/support/members';
+import { visitor } from '@/test/support/visitors';
 
 async function challenge() {
   const member = await createMember();

@@ -3,10 +3,11 @@ import { afterEach, expect, test } from 'vitest';
 import { PROJECT_ID } from '@/dev/addresses';
 import { localUrl } from '@/dev/urls';
 import { accountApi } from '@/domain/account/api';
-import { deviceIdsOf, launchApp, passwordHolder, signedInApp } from '@/test/support/accountApp';
+import { deviceIdsOf, launchApp, signedInApp } from '@/test/support/accountApp';
 import { admit, stopClients } from '@/test/support/client';
 import { waitForCode, waitForMail } from '@/test/support/inbox';
 import { createMember, newDetails, newPhoneNumber } from '@/test/support/members';
+import { passwordHolder } from '@/test/support/visitors';
 
 afterEach(stopClients);
 

@@ -4,7 +4,6 @@ import { accountApi } from '@/domain/account/api';
 import { pairId } from '@/domain/ids';
 import { MINUTE } from '@/domain/time';
 import { deleteAccount, erase } from '@/functions/src/account/deletion';
-import { passwordHolder } from '@/test/support/accountApp';
 import { createBusyMember } from '@/test/support/accountLife';
 import { documentsHolding, filesFrom } from '@/test/support/accountTraces';
 import { auth, db, serverContext } from '@/test/support/admin';
@@ -12,6 +11,7 @@ import { stopClients } from '@/test/support/client';
 import { dueTimersRun, moveClock, runSweep } from '@/test/support/clock';
 import { storedGame } from '@/test/support/ludo';
 import { createMember } from '@/test/support/members';
+import { passwordHolder } from '@/test/support/visitors';
 
 afterEach(stopClients);
 

@@ -4,11 +4,12 @@ import { accountApi } from '@/domain/account/api';
 import { peopleApi } from '@/domain/people/api';
 import { admitDevice } from '@/functions/src/account/admission';
 import { replaceCredentials } from '@/functions/src/account/authUsers';
-import { deviceIdsOf, launchApp, passwordHolder, signedInApp } from '@/test/support/accountApp';
+import { deviceIdsOf, launchApp, signedInApp } from '@/test/support/accountApp';
 import { auth, db, serverContext } from '@/test/support/admin';
 import { admit, stopClients } from '@/test/support/client';
 import { waitForCode } from '@/test/support/inbox';
 import { codeOtherThan, createMember, newDetails } from '@/test/support/members';
+import { passwordHolder } from '@/test/support/visitors';
 
 afterEach(stopClients);
 

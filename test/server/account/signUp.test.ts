@@ -1,11 +1,12 @@
 import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { afterEach, expect, test } from 'vitest';
 import { accountApi } from '@/domain/account/api';
-import { launchApp, visitor } from '@/test/support/accountApp';
+import { launchApp } from '@/test/support/accountApp';
 import { auth, db } from '@/test/support/admin';
 import { stopClients } from '@/test/support/client';
 import { waitForCode } from '@/test/support/inbox';
 import { createMember, newDetails, newPhoneNumber } from '@/test/support/members';
+import { visitor } from '@/test/support/visitors';
 
 afterEach(stopClients);
 
