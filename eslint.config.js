@@ -46,7 +46,7 @@ const packages = {
     message: 'In the app, only services/ and lib/ talk to Firebase.',
   },
   barrels: {
-    regex: '^(@expo/vector-icons|date-fns|lucide-react-native)$',
+    regex: '^(@expo/vector-icons|date-fns|es-toolkit|lucide-react-native)$',
     allowTypeImports: true,
     message: 'Metro would bundle the whole library: import each part by its own path.',
   },

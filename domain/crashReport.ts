@@ -1,4 +1,5 @@
-import { pick, pickBy } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 interface Frame {
   filename?: string;

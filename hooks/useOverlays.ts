@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, type ReactNode } from 'react';
 

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 /** Gives a function that runs each piece of work after the ones before it have settled. */
 export function oneAtATime() {

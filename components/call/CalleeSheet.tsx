@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { EmptyState, Sheet, useAfterSheet } from '@/components/ui';
 import type { CallKind } from '@/domain/call/record';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ComponentProps } from 'react';
 import { Row, Text } from '@/components/ui';
 import { handleOf } from '@/domain/people/person';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { textLength } from '@/domain/text';
 
 /** A line that is broken early takes the room of about this many characters. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { View } from 'react-native';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';

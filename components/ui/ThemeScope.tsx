@@ -1,4 +1,5 @@
-import { kebabCase, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { kebabCase } from 'es-toolkit/string/kebabCase';
 import { vars } from 'nativewind';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';

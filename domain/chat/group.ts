@@ -1,4 +1,6 @@
-import { difference, uniq, without } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
 import { Refusal } from '../refusal';
 import type { GroupLine } from './content';
 import type { Conversation } from './conversation';

@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { isNoteToSelf, type Lock } from './lock';
 
 export type Section = 'locked' | 'received' | 'opened';

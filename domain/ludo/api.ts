@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { array, number, object, string } from 'yup';
 import { action, defineApi } from '../api';
 import { idSchema } from '../ids';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Refusal } from '../refusal';
 import { hashSeed, rollDie } from './dice';
 import type { LogEntry, StartedGame } from './game';

@@ -1,4 +1,7 @@
-import { difference, omit, without, zip } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { without } from 'es-toolkit/array/without';
+import { zip } from 'es-toolkit/array/zip';
+import { omit } from 'es-toolkit/object/omit';
 import { Refusal } from '../refusal';
 import { counted } from '../wording';
 import { SEATS } from './board';

@@ -1,4 +1,5 @@
-import { compact, uniqBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { BASE, destination, HOME, isSafe, ringSquare } from './board';
 import { areOneSide, seatOf, tokensOf, type Play } from './play';
 

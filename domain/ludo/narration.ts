@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { listNames } from '../wording';
 import { BASE, HOME, isSafe, ringSquare, START, TRACK_END } from './board';
 import { outcomeOf, type Move } from './moves';

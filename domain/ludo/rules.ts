@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { Refusal } from '../refusal';
 import { BASE, HOME, SIX } from './board';
 import { distinctMoves, legalMoves, moveOf, type TokenRef } from './moves';

@@ -1,4 +1,5 @@
-import { mapValues, pick } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 import { Refusal } from '../refusal';
 import { DAY } from '../time';
 

@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { accountApi } from '@/domain/account/api';
 import type { DeviceStanding } from '@/domain/account/device';
 import { whenTurnedAway } from '@/services/account/documents';

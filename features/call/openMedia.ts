@@ -1,4 +1,5 @@
-import { debounce, once } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { once } from 'es-toolkit/function/once';
 import type { CallRecord } from '@/domain/call/record';
 import { SECOND } from '@/domain/time';
 import type { CallTransport, ConnectOptions } from '@/services/call/callTransport';

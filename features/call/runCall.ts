@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { callApi } from '@/domain/call/api';
 import { RING_TIME, SILENCE_LIMIT } from '@/domain/call/machine';
 import { endPhaseFor, type EndPhase } from '@/domain/call/phase';

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { endPhaseFor, type EndPhase } from '@/domain/call/phase';
 import type { CallKind, CallRecord } from '@/domain/call/record';
 import { SECOND } from '@/domain/time';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { Refusal } from '@/domain/refusal';
 import type { Arrival } from '@/services/chat/arrival';
 import type { StoredChat } from '@/services/chat/local/chatRow';

@@ -1,4 +1,4 @@
-import { after } from 'es-toolkit';
+import { after } from 'es-toolkit/function/after';
 import { readGroupIds } from '@/services/chat/local/chats';
 import { selectBlockedIds } from '../people/slice';
 import type { People } from '../people/startPeople';

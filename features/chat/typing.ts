@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { SECOND } from '@/domain/time';
 import { watchTyping, writeTyping } from '@/services/chat/remote/typing';
 import { createObservable } from '@/utils/observable';

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { SECOND } from '@/domain/time';
 import { setConnected, watchServerReach } from '@/services/connection';
 import type { SessionCore } from '../session/core';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Draft, Letter } from '@/domain/futurelock/letter';
 import { createObservable } from '@/utils/observable';
 import { oneAtATime } from '@/utils/oneAtATime';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { futureLockApi } from '@/domain/futurelock/api';
 import type { Lock, LockContent } from '@/domain/futurelock/lock';
 import { watchLocks, type Side } from '@/services/futurelock/lockFeed';

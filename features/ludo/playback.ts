@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LogEntry, StartedGame } from '@/domain/ludo/game';
 import type { Play } from '@/domain/ludo/play';
 import { stepOf, type Step } from '@/domain/ludo/step';

@@ -1,4 +1,5 @@
-import { compact, range } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 import { Refusal } from '@/domain/refusal';
 import { CLIP } from '@/services/ludo/clipEncoder';
 import { openClips, type Clip } from '@/services/ludo/clips';

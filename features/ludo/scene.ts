@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { outcomeOf } from '@/domain/ludo/moves';
 import type { Play } from '@/domain/ludo/play';
 import type { Step } from '@/domain/ludo/step';

@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { idSchema } from '@/domain/ids';
 import { ludoApi } from '@/domain/ludo/api';
 import type { Game, Invitation, StartedGame } from '@/domain/ludo/game';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { FORMATS } from '@/domain/media/formats';
 import { mediaKeyFor } from '@/domain/media/keys';
 import type { FileKind, Local, MediaFile, Stored } from '@/domain/media/types';

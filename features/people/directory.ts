@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Person } from '@/domain/people/person';
 import { MINUTE } from '@/domain/time';
 import { fetchPerson } from '@/services/people/peopleFeed';

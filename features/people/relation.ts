@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { orderBy, partition } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { partition } from 'es-toolkit/array/partition';
 import type { AppState } from '../store';
 import { selectIsBlocked, selectIsConnected, selectRequests } from './slice';
 

@@ -1,5 +1,5 @@
 import { createSelector, createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Connection } from '@/domain/people/connection';
 import type { Person } from '@/domain/people/person';
 

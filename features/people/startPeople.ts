@@ -1,4 +1,6 @@
-import { difference, isEqual, keyBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Person } from '@/domain/people/person';
 import { watchBlocked, watchFriends, watchRequests, watchSelf } from '@/services/people/peopleFeed';
 import { openPeopleStore, type ListName } from '@/services/people/peopleStore';

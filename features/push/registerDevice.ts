@@ -1,4 +1,4 @@
-import { retry } from 'es-toolkit';
+import { retry } from 'es-toolkit/function/retry';
 import { peopleApi } from '@/domain/people/api';
 import type { PushService } from '@/services/push/pushService';
 import { backoff } from '@/utils/backoff';

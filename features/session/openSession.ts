@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { openDatabase } from '@/services/database';
 import { sessionEnded } from '../store';
 import type { Identity, Runtime } from './core';

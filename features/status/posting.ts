@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { Local, MediaFile, Visual } from '@/domain/media/types';
 import { statusApi } from '@/domain/status/api';
 import { mediaKeyOf, type StatusContent } from '@/domain/status/status';

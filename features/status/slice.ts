@@ -1,5 +1,6 @@
 import { createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
-import { orderBy, partition } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { partition } from 'es-toolkit/array/partition';
 import type { Story } from '@/domain/status/playlist';
 import { expiryOf, type StatusEntry } from '@/domain/status/status';
 

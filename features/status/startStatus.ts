@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { statusApi } from '@/domain/status/api';
 import { expiryOf, type StatusContent } from '@/domain/status/status';
 import { openStatusFeed } from '@/services/status/statusFeed';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useEffect, useState } from 'react';
 import { accountApi } from '@/domain/account/api';
 import { watchOwnDevices, type SignedInDevice } from '@/services/account/documents';

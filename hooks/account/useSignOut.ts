@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { hasContent } from '@/domain/futurelock/letter';
 import { counted } from '@/domain/wording';

@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useSession } from '../useSession';
 
 /** For what is drawn during a call, which cannot begin without a transport. */

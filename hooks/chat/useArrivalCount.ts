@@ -1,4 +1,5 @@
-import { compact, takeRightWhile } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 import { useEffect, useState } from 'react';
 import { isNews } from '@/domain/chat/content';
 import { useSession } from '../useSession';

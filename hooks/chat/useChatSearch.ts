@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import type { Chat } from '@/domain/chat/conversation';
 import type { BareMessage } from '@/domain/chat/message';
 import { useSession } from '../useSession';

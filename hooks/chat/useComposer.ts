@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useEffect, useState } from 'react';
 import { textOf, type Answering } from '@/domain/chat/content';
 import type { Message } from '@/domain/chat/message';

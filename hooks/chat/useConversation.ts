@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, use } from 'react';
 import { isGroupId } from '@/domain/chat/ids';
 import type { Message } from '@/domain/chat/message';

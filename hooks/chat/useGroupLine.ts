@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import type { GroupLine } from '@/domain/chat/content';
 import { usePeople } from '../people/usePerson';
 import { useSession } from '../useSession';

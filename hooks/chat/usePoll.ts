@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import type { PollContent } from '@/domain/chat/content';
 import type { Message } from '@/domain/chat/message';
 import { useAttempt } from '../useAttempt';

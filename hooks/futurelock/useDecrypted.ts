@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useState } from 'react';
 import type { Attachment } from '@/domain/futurelock/lock';
 import type { Local, Visual } from '@/domain/media/types';

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { difference, sortBy } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { selectLiveGames, selectWaitingCount } from '@/features/ludo/slice';
 import { useLiveState } from '../useLiveState';
 import { useSession } from '../useSession';

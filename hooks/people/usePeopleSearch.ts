@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { delay, difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { delay } from 'es-toolkit/promise/delay';
 import { peopleApi } from '@/domain/people/api';
 import { searchKeysFor } from '@/domain/people/search';
 import { selectBlockedIds } from '@/features/people/slice';

@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { useState } from 'react';
 import { livePlace, placeAfter, placeBefore, startOf } from '@/domain/status/playlist';
 import { selectOwnEntries, selectStories } from '@/features/status/slice';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { randomId } from '../random';
 import type { DeviceFiles, Folder } from './deviceFiles';

@@ -1,4 +1,5 @@
-import { invariant, withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
+import { invariant } from 'es-toolkit/util/invariant';
 import { Image } from 'expo-image';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { BLURHASH } from '@/domain/media/placeholder';

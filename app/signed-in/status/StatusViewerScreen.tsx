@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useDeferredValue, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { Stage } from '@/components/media/Stage';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { counted } from '@/domain/wording';

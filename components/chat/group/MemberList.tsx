@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import { useState, type ReactElement } from 'react';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Tag } from '@/components/ui';

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Chip, EmptyState, SearchField } from '@/components/ui';

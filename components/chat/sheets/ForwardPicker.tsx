@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ComponentProps } from 'react';
 import { Button, CheckMark, EmptyState, Row, SearchField } from '@/components/ui';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { Button, Text } from '@/components/ui';
 import type { Message } from '@/domain/chat/message';
 import { useClosedReason } from '@/hooks/chat/useChat';

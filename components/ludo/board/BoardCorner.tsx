@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { G, Path } from 'react-native-svg';
 import { BASE, HOME, QUARTER, STAR, TOKENS_EACH, TRACK_END, type Seat } from '@/domain/ludo/board';
 import { useColors } from '@/hooks/useColors';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { memo, useEffect } from 'react';
 import Animated, {
   Easing,

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { BASE, HOME, type Seat } from '@/domain/ludo/board';
 import type { TokenRef } from '@/domain/ludo/moves';
 import { cornerOf, seatOf, tokensOf, type Play } from '@/domain/ludo/play';

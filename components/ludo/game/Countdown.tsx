@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { ProgressRing, Text } from '@/components/ui';
 import { TURN_TIME } from '@/domain/ludo/game';
 import { SECOND } from '@/domain/time';

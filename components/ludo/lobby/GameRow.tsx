@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { IconDisc, Row, Tag } from '@/components/ui';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useState, type Ref } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { ViewerItem } from '@/types/routes/media';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';

@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '@/components/ui';

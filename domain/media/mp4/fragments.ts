@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { childrenOf, descend, type LoadedBox } from './boxes';
 import { timingOf, trackIdOf } from './tracks';
 

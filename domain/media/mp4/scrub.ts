@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { unreadable } from '../refusals';
 import { childrenOf, descend, type Box, type FileReader, type LoadedBox } from './boxes';
 import { chunksOf, handlerOf, type Range } from './tracks';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { hasMedia, type Annotation, type Answering, type Composed } from '@/domain/chat/content';
 import { messageIdFor } from '@/domain/chat/ids';
 import type { BareMessage, MessageKey } from '@/domain/chat/message';

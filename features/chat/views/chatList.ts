@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { BEGINNING } from '@/domain/chat/ids';
 import { EMPTY_STRETCH, extend, revise, type Stretch } from '@/domain/chat/stretch';
 import type { StoredChat } from '@/services/chat/local/chatRow';

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { keyBy, sortBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Annotation } from '@/domain/chat/content';
 import type { Message } from '@/domain/chat/message';
 import { STATE_AT, type OutgoingMessage } from '@/domain/chat/outgoing';

@@ -1,4 +1,5 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { isDeparture } from '@/domain/chat/content';
 import type { ChatSettings, Conversation } from '@/domain/chat/conversation';
 import { needsReceipt } from '@/domain/chat/receipts';

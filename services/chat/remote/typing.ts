@@ -7,7 +7,7 @@ import {
   setDoc,
   type Timestamp,
 } from 'firebase/firestore';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { listenToQuery } from '../../listen';
 import type { Remote } from '../../remote';
 import { collectionIn } from './references';
