@@ -13,7 +13,7 @@ export interface Runtime {
   sqlFiles: SqlFiles;
   /** 128 random bits, as 32 hex digits. */
   randomId(): string;
-  /** Runs the work just before the screen's next frame. */
+  /** Runs the work at the screen's next frame. */
   requestFrame(work: () => void): void;
   /** Reports a fault that no screen will show. A refusal is no fault, and is dropped. */
   reportError(error: unknown): void;

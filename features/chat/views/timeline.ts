@@ -121,7 +121,7 @@ export function createTimeline(
     return [
       () => lifetime.abort(),
       ...[chat, rows, originals, loader.error].map((each) => each.subscribe(publish)),
-      // In time for the same frame, but behind the write, which drawing would hold back.
+      // Drawing a message first would hold back its write.
       outbox.subscribe(() => core.requestFrame(publish)),
       store.onCommit(takeIn),
       store.arriving.listen((message) => belongsHere(message) && rows.append(message)),

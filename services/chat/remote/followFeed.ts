@@ -30,17 +30,30 @@ export function followFeed(
   const recent = query(feedQuery(remote, feed), where('updatedAt', '>', start));
   /** Each by the document after which the next page starts. */
   const fullPages = new Map<FeedDocument, Page>();
+  let reached = 0;
+  let isBehind = false;
 
-  function pass({ docs, changed }: PageUpdate, isBehind = false) {
-    const inDoubt = [...fullPages].filter(([, page]) => !page.isConfirmed());
-    const updatedAt = Math.min(stampOf(docs.at(-1)), ...inDoubt.map(([end]) => stampOf(end)));
-    for (const [end, page] of fullPages) {
-      if (updatedAt <= stampOf(end) + OVERLAP) continue;
-      fullPages.delete(end);
-      // Freeing a page takes the SDK a while, and what has just arrived goes first.
-      setTimeout(page.close, SECOND);
+  /** The cursor waits at a full page, so that a restart looks for its late writes too. */
+  function pass(docs: FeedDocument[]) {
+    const updatedAt = Math.min(reached, ...[...fullPages.keys()].map(stampOf));
+    deliver(toArrivals(remote.uid, docs, { feed, updatedAt, isBehind }));
+  }
+
+  function retire(end: FeedDocument) {
+    const page = fullPages.get(end);
+    if (!page?.isConfirmed()) return;
+    page.close();
+    fullPages.delete(end);
+    pass([]);
+  }
+
+  function take({ docs, changed }: PageUpdate) {
+    reached = Math.max(reached, stampOf(docs.at(-1)));
+    pass(changed);
+    for (const end of fullPages.keys()) {
+      // Not at once: after a reconnection, that page may be about to hear that it is behind.
+      if (reached > stampOf(end) + OVERLAP) setTimeout(retire, SECOND, end);
     }
-    deliver(toArrivals(remote.uid, changed, { feed, updatedAt, isBehind }));
   }
 
   function listenTo(rest: Query<never>, size: number) {
@@ -54,7 +67,8 @@ export function followFeed(
       const isAtLimit = docs.length === size;
       const startsFull = isFirst && isAtLimit;
       // A page that fills at a stroke, as on reconnecting, probably has more behind it.
-      pass(update, !end && isAtLimit && changed.length > 1);
+      if (!end) isBehind = isAtLimit && changed.length > 1;
+      take(update);
 
       if (startsFull && size < CATCH_UP_PAGE_SIZE) {
         // Left open, this page would have the SDK sort the whole catch-up into it and out again.
@@ -69,7 +83,7 @@ export function followFeed(
       } else if (end && isAtLimit && fallsShortOf(end, last)) {
         // A late write has pushed the page's end out, and the next late one could fall in the gap.
         page.close();
-        fullPages.set(end, openPage(query(rest, endAt(end)), remote.signal, pass));
+        fullPages.set(end, openPage(query(rest, endAt(end)), remote.signal, take));
       }
     });
   }

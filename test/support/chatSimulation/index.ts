@@ -21,8 +21,9 @@ const MOST_BACKLOG = 6;
 const backlogOf = ({ phone }) =>
   phone.chat.inbox.get().chats.filter((chat) => chat.lastMessage?.state === 'queued').length;
 
-async function play(world, { messages, messagesPerFault, kinds = Object.keys(FAULTS) }) {
+async function play(world, { messages, messagesPerFault }) {
   const { devices, pick, random } = world;
+  const kinds = Object.keys(FAULTS);
   const offset = Math.floor(random() * kinds.length);
   const faults = [];
 
@@ -66,7 +67,7 @@ async function settle(world) {
  * Plays one world through, and audits it once the faults have ended. The seed fixes who does what
  * and which faults strike; how those interleave with the emulator differs from run to run.
  */
-export async function simulate({ seed, ...script }) {
+export async function simulate({ seed, ...size }) {
   const lab = await openLab();
   const world = await createWorld(lab, seededRandom(seed));
   await lab.runTriggers(async (run) => {
@@ -76,7 +77,7 @@ export async function simulate({ seed, ...script }) {
       : run());
   });
 
-  const faults = await play(world, script);
+  const faults = await play(world, size);
   const unsettled = await settle(world);
 
   await Promise.all(world.devices.map(({ phone }) => phone.kill()));
