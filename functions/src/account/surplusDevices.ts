@@ -6,8 +6,11 @@ import { lapsedDevices } from './records';
 /** Each push reads all of a member's devices, and a reset or a deletion ends them in one commit. */
 export const MAX_DEVICES = 50;
 
+const lastUseOf = (record: QueryDocumentSnapshot): number =>
+  (record.get('lastSeenAt') ?? record.createTime).toMillis();
+
 const longestIdle = (records: QueryDocumentSnapshot[]) =>
-  sortBy(records, [({ updateTime }) => updateTime.toMillis()]).slice(0, -MAX_DEVICES);
+  sortBy(records, [lastUseOf]).slice(0, -MAX_DEVICES);
 
 /** Keeps the most recently used of the admitted devices, and as many of the lapsed ones. */
 export async function signOutSurplusDevices(

@@ -175,7 +175,8 @@ test('one device too many signs out the longest unused, and forgets the oldest l
     ...range(MAX_DEVICES - 2).map((n) => `devices/${n}`),
     ...range(MAX_DEVICES).map((n) => `lapsedDevices/${n}`),
   ]);
-  await checkIn({ ...context, deviceId: 'inUse' });
+  await checkIn({ ...context, now: context.now + HOUR, deviceId: 'inUse' });
+  await db.doc('devices/unused').update({ name: 'Changed by the server, which is no use' });
 
   const { deviceId } = await admitDevice(context, { uid: owner, deviceName: 'New', hasCode: true });
 
