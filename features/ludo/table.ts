@@ -66,11 +66,12 @@ export function createTable(core: SessionCore, gameId: string) {
       const scope = { ...core, signal: following.signal };
       let stopWatching = noop;
 
-      // The list of live games brings each move, and a second listener would read it again.
+      // While the list of live games holds it, a second listener would read each move again.
       watchState(
         scope,
         (state) => selectLiveGame(state, gameId),
         (live) => {
+          if (core.signal.aborted) return;
           stopWatching();
           stopWatching = live ? noop : watchGame(scope, gameId, receive);
           if (live) receive(live);
