@@ -1,3 +1,4 @@
+import './browser.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Refusal } from '@/domain/refusal';
