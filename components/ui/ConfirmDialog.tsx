@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
@@ -9,25 +9,27 @@ import { Text } from './Text';
 
 interface Props {
   question: Question;
+  isAnswered: boolean;
   onAnswer: (confirmed: boolean) => void;
+  onGone: () => void;
 }
 
-export function ConfirmDialog({ question, onAnswer }: Props) {
+export function ConfirmDialog({ question, isAnswered, onAnswer, onGone }: Props) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, icon } = question;
-  const [answer, setAnswer] = useState<{ to: Question; confirmed: boolean }>();
-  const choose = (confirmed: boolean) => setAnswer((first) => first ?? { to: question, confirmed });
-  const cancel = () => choose(false);
+  const cancel = () => onAnswer(false);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // One that changes host while it fades has lost its window, and will not hear of its closing.
+  const arrive = useEffectEvent(() => (isAnswered ? onGone() : Keyboard.dismiss()));
+  useEffect(() => arrive(), []);
 
   return (
     <ModalWindow
       fade
       topmost
       label={title}
-      visible={!answer}
+      visible={!isAnswered}
       onClose={cancel}
-      onClosed={() => onAnswer(answer?.to === question && answer.confirmed)}
+      onClosed={onGone}
     >
       <View
         className="flex-1 items-center justify-center px-6 py-16"
@@ -66,7 +68,7 @@ export function ConfirmDialog({ question, onAnswer }: Props) {
               label={confirmLabel}
               variant={danger ? 'danger' : 'primary'}
               className="min-w-[45%] max-w-full grow"
-              onPress={() => choose(true)}
+              onPress={() => onAnswer(true)}
             />
           </View>
         </View>

@@ -11,6 +11,7 @@ import { Toast } from './Toast';
 interface Asking {
   id: number;
   question: Question;
+  answer?: { to: Question; confirmed: boolean };
   resolve: (confirmed: boolean) => void;
 }
 
@@ -29,7 +30,7 @@ export function UiProvider({ children }: PropsWithChildren) {
         unanswered.current = resolve;
         const id = ++lastId.current;
         // An open dialog keeps its window: iOS cannot swap one for another in a single step.
-        setAsking((open) => ({ id: open?.id ?? id, question, resolve }));
+        setAsking((open) => ({ id, ...open, question, resolve }));
       }),
     toast: (message: string, kind: ToastKind = 'info') =>
       setNotice({ id: ++lastId.current, message, kind }),
@@ -43,9 +44,13 @@ export function UiProvider({ children }: PropsWithChildren) {
     <ConfirmDialog
       key={asking.id}
       question={asking.question}
-      onAnswer={(confirmed) => {
+      isAnswered={asking.answer !== undefined}
+      onAnswer={(confirmed) =>
+        setAsking((open) => open && { answer: { to: asking.question, confirmed }, ...open })
+      }
+      onGone={() => {
         setAsking(undefined);
-        asking.resolve(confirmed);
+        asking.resolve(asking.answer?.to === asking.question && asking.answer.confirmed);
       }}
     />
   );
