@@ -1,4 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
+import { chatRow } from '@/test/support/chatPages';
 import { expect, goOffline, goOnline, test } from '@/test/support/fixture';
 import { ffmpeg, padTo, photoFile, probe, scratchPath } from '@/test/support/mediaFiles';
 import {
@@ -109,6 +110,9 @@ test('photos arrive upright, resized and without their place, and open in the vi
     await button(previewOn(ana), 'Send').click();
     await uploading;
     await expect(ana.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+    // The upload starts while the message is being stored. The list shows it only once it is.
+    await button(ana, 'Back').click();
+    await expect(chatRow(ana, 'Ben').getByRole('img', { name: 'Waiting to send' })).toBeVisible();
 
     await ana.evaluate(async (uid) => {
       const disk = await navigator.storage.getDirectory();
