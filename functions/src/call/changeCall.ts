@@ -2,6 +2,7 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { advanceCall, type CallEvent } from '@/domain/call/machine';
 import { convertTimes, talkSeconds, type CallRecord } from '@/domain/call/record';
 import { writeLine } from '../chat/lines';
+import { deleteAll } from '../core/forEachDocument';
 import type { Context } from '../core/server';
 import { callLogs, signalsOf, toCall } from './documents';
 import { tellCallee } from './notices';
@@ -28,11 +29,8 @@ export function writeCall(context: Context, transaction: Transaction, call: Call
  * Inside the transaction, this would make a hang-up wait for every signal still being written. By
  * now the rules refuse those, and the call's last timer repeats this if it fails.
  */
-async function eraseSignals({ db }: Context, callId: string): Promise<void> {
-  const { docs } = await signalsOf(db, callId).select().get();
-  const batch = db.batch();
-  for (const { ref } of docs) batch.delete(ref);
-  await batch.commit();
+function eraseSignals({ db }: Context, callId: string): Promise<void> {
+  return deleteAll(signalsOf(db, callId).select());
 }
 
 /** Runs an event through the machine. Gives the call afterwards, or null if there is none. */
